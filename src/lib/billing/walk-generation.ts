@@ -1,0 +1,69 @@
+import type { Dog, NewDog } from './dog';
+import {
+  addDays,
+  getLaterDate,
+  getWeekday,
+  isWeekend,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from './local-date';
+import type { Amount } from './money';
+import type { Settings, WeekendMode } from './settings';
+import { buildWalk, getRate, SLOTS, type Slot, type Walk } from './walk';
+
+export interface ScheduledWalk {
+  date: LocalDate;
+  slot: Slot;
+  price: Amount;
+}
+
+/** The single source of the schedule rules for generation, the back-fill preview and projection. */
+export function listScheduledWalks(
+  dog: NewDog,
+  range: DateRange,
+  weekendMode: WeekendMode,
+): ScheduledWalk[] {
+  const dates = listDates({ start: getLaterDate(range.start, dog.countFrom), end: range.end });
+  return dates.flatMap((date) => {
+    const weekday = getWeekday(date);
+    const walkCount = isWeekend(weekday) && weekendMode !== 'include' ? 0 : dog.schedule[weekday];
+    return SLOTS.slice(0, walkCount).map((slot) => ({ date, slot, price: getRate(dog, slot) }));
+  });
+}
+
+interface GenerationContext {
+  now: number;
+  today: LocalDate;
+  settings: Settings;
+}
+
+type PlannedWalk = ScheduledWalk & Pick<Walk, 'origin' | 'status'>;
+
+function planRegularWalk(walk: ScheduledWalk, settings: Settings): PlannedWalk {
+  return { ...walk, origin: 'scheduled', status: settings.autoConfirm ? 'confirmed' : 'pending' };
+}
+
+/** Lists the walks that adding `dog` creates: back-filled ones, then those of `today`. */
+export function planInitialWalks(dog: NewDog, today: LocalDate, settings: Settings): PlannedWalk[] {
+  const range = { start: dog.countFrom, end: today };
+  return listScheduledWalks(dog, range, settings.weekendMode).map((walk) =>
+    walk.date < today
+      ? { ...walk, origin: 'backfill', status: 'pending' }
+      : planRegularWalk(walk, settings),
+  );
+}
+
+export function buildInitialWalks(dog: Dog, { now, today, settings }: GenerationContext): Walk[] {
+  return planInitialWalks(dog, today, settings).map((walk) =>
+    buildWalk({ dogId: dog.id, ...walk }, now),
+  );
+}
+
+/** Builds the walks of every date after `dog.lastGeneratedDate`, through `today`. */
+export function buildDueWalks(dog: Dog, { now, today, settings }: GenerationContext): Walk[] {
+  const range = { start: addDays(dog.lastGeneratedDate, 1), end: today };
+  return listScheduledWalks(dog, range, settings.weekendMode).map((walk) =>
+    buildWalk({ dogId: dog.id, ...planRegularWalk(walk, settings) }, now),
+  );
+}

@@ -1,0 +1,30 @@
+import type { WeekStart } from './billing/settings';
+import type { SqlDriver } from './database/sql-driver';
+
+export interface Clock {
+  /** Returns milliseconds since the Unix epoch. */
+  getTimestamp(): number;
+  /** An IANA zone name. When omitted, dates follow the device's current zone. */
+  timeZone?: string;
+}
+
+export interface Region {
+  /** The BCP 47 tag that formats numbers, such as `de-DE`. */
+  languageTag: string;
+  /** An ISO 3166 region code, such as `GB`. */
+  regionCode: string;
+  currency: string;
+  weekStart: WeekStart;
+  decimalSeparator: string;
+}
+
+/** Everything that touches the device. Each entry point builds one and passes it to `App`. */
+export interface Services {
+  openSqlDriver(): Promise<SqlDriver>;
+  clock: Clock;
+  region: Region;
+  generateId(): string;
+  playHaptic(): void;
+  /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscriber. */
+  subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
+}
