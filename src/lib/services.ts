@@ -1,5 +1,6 @@
 import type { WeekStart } from './billing/settings';
 import type { SqlDriver } from './database/sql-driver';
+import type { CloudStore } from './sync/cloud-store';
 
 export interface Clock {
   /** Returns milliseconds since the Unix epoch. */
@@ -18,9 +19,17 @@ export interface Region {
   decimalSeparator: string;
 }
 
+/** The subset of AsyncStorage that the app uses. An iPhone's own backup leaves it out. */
+export interface FlagStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
 /** Everything that touches the device. Each entry point builds one and passes it to `App`. */
 export interface Services {
   openSqlDriver(): Promise<SqlDriver>;
+  cloudStore: CloudStore;
+  flagStore: FlagStore;
   clock: Clock;
   region: Region;
   generateId(): string;

@@ -1,28 +1,19 @@
-import { createStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 import { getLocalDate, type LocalDate } from '@/lib/billing/local-date';
-import { getDefaultSettings, type Settings } from '@/lib/billing/settings';
+import { getDefaultSettings } from '@/lib/billing/settings';
 import type { Command } from '@/lib/commands/command';
-import {
-  runCommand,
-  runGeneration,
-  type CommandEnvironment,
-  type CommandOutcome,
-} from '@/lib/commands/run-command';
+import { runCommand, runGeneration, type CommandEnvironment } from '@/lib/commands/run-command';
 import { openDatabase } from '@/lib/database/database';
+import { listDogs } from '@/lib/database/dog-repository';
 import type { Query } from '@/lib/queries/query';
 import type { Services } from '@/lib/services';
+import type { SyncScheduler } from '@/lib/sync/sync-scheduler';
+import { createAppStore, publishOutcome, type AppState } from './app-state';
+import { startSessionSync } from './session-sync';
+
+export type { AppState };
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-
-export interface AppState {
-  /** Advances only together with generation, so no screen shows a day without its walks. */
-  today: LocalDate;
-  settings: Settings;
-  /** Increments after each commit. Screens query again when it changes. */
-  dataRevision: number;
-  /** True while the walks of a new day could not be stored. Generation is retried each minute. */
-  hasGenerationFailed: boolean;
-}
 
 /** The open database and the state derived from it, for one run of the app. */
 export interface AppSession {
@@ -30,42 +21,48 @@ export interface AppSession {
   store: StoreApi<AppState>;
   runCommand<Input, Result>(command: Command<Input, Result>, input: Input): Promise<Result>;
   runQuery<Input, Result>(query: Query<Input, Result>, input: Input): Promise<Result>;
+  /** Starts a sync now. Its progress appears in `syncStatus`. */
+  retrySync(): void;
   close(): Promise<void>;
 }
 
-/** Opens the database, generates the walks that are due, and keeps doing so until `close`. */
+/** Opens the database, then generates the walks that are due and syncs, until `close`. */
 export async function openAppSession(services: Services): Promise<AppSession> {
   const { clock, region, generateId } = services;
   const database = await openDatabase(await services.openSqlDriver());
   const defaultSettings = getDefaultSettings(region);
   const environment: CommandEnvironment = { database, clock, defaultSettings, generateId };
+  const store = createAppStore(getToday(), defaultSettings);
+  let sync: SyncScheduler | null = null;
 
-  const { today, settings } = await runGeneration(environment).catch(async (error: unknown) => {
+  function getToday(): LocalDate {
+    return getLocalDate(clock.getTimestamp(), clock.timeZone);
+  }
+
+  /** When days are due, the pull goes first, so that they are generated from current rates. */
+  async function pullAndGenerate(): Promise<void> {
+    const today = getToday();
+    const dogs = await database.read(listDogs);
+    if (dogs.some((dog) => dog.lastGeneratedDate < today)) await sync?.waitForPull();
+    else sync?.requestSync();
+
+    const outcome = await runGeneration(environment);
+    publishOutcome(store, outcome);
+    if (outcome.result) sync?.notifyChange();
+  }
+
+  try {
+    sync = await startSessionSync(environment, services, store);
+    await pullAndGenerate();
+  } catch (error) {
+    sync?.stop();
     await database.close();
     throw error;
-  });
-  const store = createStore<AppState>(() => ({
-    today,
-    settings,
-    dataRevision: 0,
-    hasGenerationFailed: false,
-  }));
-
-  function publishOutcome<Result>(outcome: CommandOutcome<Result>): Result {
-    store.setState(({ dataRevision }) => ({
-      today: outcome.today,
-      settings: outcome.settings,
-      dataRevision: dataRevision + 1,
-      hasGenerationFailed: false,
-    }));
-    return outcome.result;
   }
 
   function generateIfDateChanged(): void {
-    if (getLocalDate(clock.getTimestamp(), clock.timeZone) === store.getState().today) return;
-    runGeneration(environment).then(publishOutcome, () =>
-      store.setState({ hasGenerationFailed: true }),
-    );
+    if (getToday() === store.getState().today) return;
+    pullAndGenerate().catch(() => store.setState({ hasGenerationFailed: true }));
   }
 
   // Local midnight falls on a minute boundary in every zone. Checking each one also detects a
@@ -81,21 +78,29 @@ export async function openAppSession(services: Services): Promise<AppSession> {
   scheduleDateCheck();
 
   const unsubscribe = services.subscribeToForeground((isForeground) => {
+    sync?.setForeground(isForeground);
     if (isForeground) generateIfDateChanged();
   });
 
   return {
     services,
     store,
-    runCommand: (command, input) => runCommand(environment, command, input).then(publishOutcome),
+    async runCommand(command, input) {
+      const outcome = await runCommand(environment, command, input);
+      publishOutcome(store, outcome);
+      sync?.notifyChange();
+      return outcome.result;
+    },
     runQuery: (query, input) =>
       database.read((driver) => {
         const { today, settings } = store.getState();
         return query({ driver, today, settings }, input);
       }),
+    retrySync: () => sync?.retrySync(),
     close() {
       clearTimeout(minuteTimer);
       unsubscribe();
+      sync?.stop();
       return database.close();
     },
   };

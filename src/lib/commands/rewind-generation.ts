@@ -1,4 +1,5 @@
 import { listDogs, upsertDogs } from '../database/dog-repository';
+import { recordRewinds } from '../database/rewind-repository';
 import { deleteUneditedWalksAfter } from '../database/walk-repository';
 import type { CommandContext } from './command';
 
@@ -8,6 +9,7 @@ import type { CommandContext } from './command';
  */
 export async function rewindGeneration({ driver, today }: CommandContext): Promise<void> {
   const dogs = (await listDogs(driver)).filter((dog) => dog.lastGeneratedDate > today);
+  await recordRewinds(driver, today);
   await deleteUneditedWalksAfter(driver, today);
   await upsertDogs(
     driver,

@@ -3,6 +3,7 @@ import type { Settings } from '../billing/settings';
 import type { Database } from '../database/database';
 import { readSettings } from '../database/setting-repository';
 import type { SqlDriver } from '../database/sql-driver';
+import { incrementRevision } from '../database/sync-repository';
 import type { Clock } from '../services';
 import type { Command, CommandContext } from './command';
 import { generateDueWalks } from './generate-due-walks';
@@ -30,13 +31,20 @@ async function readContext(
   return { driver, now, today: getLocalDate(now, clock.timeZone), settings, generateId };
 }
 
+/** The step of `runGeneration`, for a caller that has already opened a transaction on `driver`. */
+export async function generateInTransaction(
+  environment: CommandEnvironment,
+  driver: SqlDriver,
+): Promise<CommandOutcome<boolean>> {
+  const context = await readContext(environment, driver);
+  const result = await generateDueWalks(context);
+  if (result) await incrementRevision(driver);
+  return { result, today: context.today, settings: context.settings };
+}
+
 /** Generates the walks that are due. The result is whether any dog had a day due. */
 export function runGeneration(environment: CommandEnvironment): Promise<CommandOutcome<boolean>> {
-  return environment.database.transact(async (driver) => {
-    const context = await readContext(environment, driver);
-    const result = await generateDueWalks(context);
-    return { result, today: context.today, settings: context.settings };
-  });
+  return environment.database.transact((driver) => generateInTransaction(environment, driver));
 }
 
 /**
@@ -52,6 +60,7 @@ export function runCommand<Input, Result>(
     const context = await readContext(environment, driver);
     await generateDueWalks(context);
     const result = await command(context, input);
+    await incrementRevision(driver);
     const settings = await readSettings(driver, environment.defaultSettings);
     return { result, today: context.today, settings };
   });

@@ -43,5 +43,28 @@ export const MIGRATIONS: readonly string[] = [
     created_at INTEGER NOT NULL,
     updated_at INTEGER
   ) STRICT;
+
+  CREATE TABLE rewinds (
+    dog_id TEXT NOT NULL REFERENCES dogs (id),
+    date TEXT NOT NULL CHECK (date IS date(date)),
+    generated_since INTEGER NOT NULL,
+    PRIMARY KEY (dog_id, date, generated_since)
+  ) STRICT;
+
+  CREATE TABLE merged_snapshots (
+    installation_id TEXT PRIMARY KEY,
+    version TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE sync_state (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    revision INTEGER NOT NULL,
+    installation_id TEXT,
+    pushed_revision INTEGER,
+    pushed_version TEXT,
+    pushed_at INTEGER,
+    download_started_at INTEGER
+  ) STRICT;
+  INSERT INTO sync_state (id, revision) VALUES (1, 0);
   `,
 ];

@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '../billing/local-date';
 import type { Subtotal } from '../billing/period-totals';
-import type { Walk } from '../billing/walk';
+import type { Walk, WalkKey } from '../billing/walk';
 import { DOG_ORDER } from './dog-repository';
 import type { SqlDriver, SqlValue } from './sql-driver';
 import { buildSelectList, insertRows, type Table } from './table';
@@ -68,6 +68,20 @@ export function listWalkRecordsById(driver: SqlDriver, walkIds: string[]): Promi
   ]);
 }
 
+/** Lists the next `limit` walks after the key of `previous`, tombstones included, in key order. */
+export function listWalkRecordPage(
+  driver: SqlDriver,
+  previous: WalkKey | undefined,
+  limit: number,
+): Promise<Walk[]> {
+  const { dogId, date, slot } = previous ?? { dogId: '', date: '', slot: 0 };
+  return selectWalks(
+    driver,
+    'WHERE (dog_id, date, slot) > (?, ?, ?) ORDER BY dog_id, date, slot LIMIT ?',
+    [dogId, date, slot, limit],
+  );
+}
+
 /** Returns the number of a dog's walks up to `today`, and the amount of the confirmed ones. */
 export async function summarizeDogWalks(
   driver: SqlDriver,
@@ -92,6 +106,12 @@ export function upsertWalks(driver: SqlDriver, walks: Walk[]): Promise<void> {
 
 export async function deleteDogWalks(driver: SqlDriver, dogId: string): Promise<void> {
   await driver.runAsync('DELETE FROM walks WHERE dog_id = ?', [dogId]);
+}
+
+export async function deleteWalksById(driver: SqlDriver, walkIds: string[]): Promise<void> {
+  await driver.runAsync('DELETE FROM walks WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(walkIds),
+  ]);
 }
 
 export async function deleteUneditedWalksAfter(driver: SqlDriver, date: LocalDate): Promise<void> {

@@ -1,0 +1,40 @@
+import type { Dog } from '../billing/dog';
+import type { LocalDate } from '../billing/local-date';
+import type { SettingRecord } from '../billing/settings';
+import type { Walk, WalkKey } from '../billing/walk';
+
+/** A walk's id is a hash of its key. Sync omits it, and hashes only the walks that it stores. */
+export type WalkRecord = Omit<Walk, 'id'>;
+
+/** Records that the owner undid a dog's generation after `date`, because the clock was ahead. */
+export interface Rewind {
+  dogId: string;
+  date: LocalDate;
+  /** The earliest `createdAt` among the walks that were discarded. */
+  generatedSince: number;
+}
+
+/** Every record of one installation, tombstones included. */
+export interface RecordSet {
+  dogs: Dog[];
+  walks: WalkRecord[];
+  settings: SettingRecord[];
+  rewinds: Rewind[];
+}
+
+/** The number of walks that sync processes before it yields to the event loop. */
+export const WALK_PAGE_SIZE = 500;
+
+export function formatWalkKey({ dogId, date, slot }: WalkKey): string {
+  return `${dogId}/${date}/${slot}`;
+}
+
+export function formatRewindKey({ dogId, date, generatedSince }: Rewind): string {
+  return `${dogId}/${date}/${generatedSince}`;
+}
+
+export function splitIntoPages<Item>(walks: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(walks.length / WALK_PAGE_SIZE) }, (_, pageIndex) =>
+    walks.slice(pageIndex * WALK_PAGE_SIZE, (pageIndex + 1) * WALK_PAGE_SIZE),
+  );
+}
