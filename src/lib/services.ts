@@ -1,5 +1,6 @@
-import type { WeekStart } from './billing/settings';
+import type { ThemePreference, WeekStart } from './billing/settings';
 import type { SqlDriver } from './database/sql-driver';
+import type { FileExporter } from './export/file-exporter';
 import type { CloudStore } from './sync/cloud-store';
 
 export interface Clock {
@@ -30,10 +31,13 @@ export interface Services {
   openSqlDriver(): Promise<SqlDriver>;
   cloudStore: CloudStore;
   flagStore: FlagStore;
+  fileExporter: FileExporter;
   clock: Clock;
   region: Region;
   generateId(): string;
   playHaptic(): void;
+  /** Applies `theme` to what the system draws: the keyboard, pickers and the share sheet. */
+  setNativeTheme(theme: ThemePreference): void;
   /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscriber. */
   subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
 }

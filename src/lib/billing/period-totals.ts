@@ -39,7 +39,10 @@ export function sumPrices(walks: { price: Amount }[]): Subtotal {
   return { count: walks.length, amount: walks.reduce((sum, walk) => sum + walk.price, 0) };
 }
 
-export function sumPricesByStatus(walks: Walk[], status: WalkStatus): Subtotal {
+export function sumPricesByStatus(
+  walks: Pick<Walk, 'price' | 'status'>[],
+  status: WalkStatus,
+): Subtotal {
   return sumPrices(walks.filter((walk) => walk.status === status));
 }
 
@@ -47,6 +50,14 @@ function addSubtotals(subtotals: Subtotal[]): Subtotal {
   return {
     count: subtotals.reduce((sum, { count }) => sum + count, 0),
     amount: subtotals.reduce((sum, { amount }) => sum + amount, 0),
+  };
+}
+
+export function sumDogTotals(dogTotals: DogTotals[]): Totals {
+  return {
+    confirmed: addSubtotals(dogTotals.map((totals) => totals.confirmed)),
+    pending: addSubtotals(dogTotals.map((totals) => totals.pending)),
+    projected: addSubtotals(dogTotals.map((totals) => totals.projected)),
   };
 }
 
@@ -62,12 +73,5 @@ export function calculatePeriodTotals(input: PeriodTotalsInput): PeriodTotals {
     return { dog, confirmed, pending, projected: addSubtotals([confirmed, pending, future]) };
   });
 
-  return {
-    dogTotals,
-    grandTotals: {
-      confirmed: addSubtotals(dogTotals.map((totals) => totals.confirmed)),
-      pending: addSubtotals(dogTotals.map((totals) => totals.pending)),
-      projected: addSubtotals(dogTotals.map((totals) => totals.projected)),
-    },
-  };
+  return { dogTotals, grandTotals: sumDogTotals(dogTotals) };
 }

@@ -12,6 +12,8 @@ import type { Amount } from './money';
 import type { Settings, WeekendMode } from './settings';
 import { buildWalk, getRate, SLOTS, type Slot, type Walk } from './walk';
 
+type ScheduledDog = Omit<NewDog, 'name' | 'color'>;
+
 export interface ScheduledWalk {
   date: LocalDate;
   slot: Slot;
@@ -20,7 +22,7 @@ export interface ScheduledWalk {
 
 /** The single source of the schedule rules for generation, the back-fill preview and projection. */
 export function listScheduledWalks(
-  dog: NewDog,
+  dog: ScheduledDog,
   range: DateRange,
   weekendMode: WeekendMode,
 ): ScheduledWalk[] {
@@ -45,7 +47,11 @@ function planRegularWalk(walk: ScheduledWalk, settings: Settings): PlannedWalk {
 }
 
 /** Lists the walks that adding `dog` creates: back-filled ones, then those of `today`. */
-export function planInitialWalks(dog: NewDog, today: LocalDate, settings: Settings): PlannedWalk[] {
+export function planInitialWalks(
+  dog: ScheduledDog,
+  today: LocalDate,
+  settings: Settings,
+): PlannedWalk[] {
   const range = { start: dog.countFrom, end: today };
   return listScheduledWalks(dog, range, settings.weekendMode).map((walk) =>
     walk.date < today

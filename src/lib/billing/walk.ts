@@ -1,5 +1,5 @@
 import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
-import type { Dog, DogProfile } from './dog';
+import type { Dog } from './dog';
 import type { LocalDate } from './local-date';
 import type { Amount } from './money';
 
@@ -45,7 +45,7 @@ export function getWalkId({ dogId, date, slot }: WalkKey): string {
   return createUuidV5(`${dogId}/${date}/${slot}`, WALK_ID_NAMESPACE);
 }
 
-export function getRate(dog: DogProfile, slot: Slot): Amount {
+export function getRate(dog: Pick<Dog, 'regularRate' | 'secondRate'>, slot: Slot): Amount {
   return slot === 1 ? dog.regularRate : dog.secondRate;
 }
 
