@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useChangeAnnouncement } from '@/hooks/use-announcement';
+import { SPACING } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface RangeStepperProps {
+  title: string;
+  detail?: string;
+  previousLabel: string;
+  nextLabel: string;
+  onStep(offset: -1 | 1): void;
+}
+
+/** Arrows that move between months or billing periods. */
+export function RangeStepper({
+  title,
+  detail,
+  previousLabel,
+  nextLabel,
+  onStep,
+}: RangeStepperProps): ReactElement {
+  useChangeAnnouncement(title);
+  return (
+    <Row gap={SPACING.xs}>
+      <IconButton icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
+      <View style={styles.text}>
+        <AppText role="heading" weight="semibold" align="center">
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color="secondaryText" align="center">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <IconButton icon="chevron-forward" label={nextLabel} onPress={() => onStep(1)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

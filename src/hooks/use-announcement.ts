@@ -1,0 +1,18 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader speak `message` when it appears or changes. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+/** Has a screen reader speak `message` when it changes, but not on mount. */
+export function useChangeAnnouncement(message: string): void {
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessage.current) AccessibilityInfo.announceForAccessibility(message);
+    previousMessage.current = message;
+  }, [message]);
+}
