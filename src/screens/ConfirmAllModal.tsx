@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Sheet } from '@/components/ui/Sheet';
+import { useConfirmAllViewModel } from '@/hooks/use-confirm-all-view-model';
+import { useFormatters } from '@/hooks/use-formatters';
+
+export function ConfirmAllModal(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount, formatDateRange } = useFormatters();
+  const viewModel = useConfirmAllViewModel();
+  if (viewModel.status === 'loading') return null;
+  if (viewModel.status === 'error') {
+    return (
+      <Sheet title={t('today.changeDay.confirmed')} onClose={navigation.goBack}>
+        <QueryFallback state={viewModel} />
+      </Sheet>
+    );
+  }
+
+  const { subtotal, range, changeAll } = viewModel;
+  const { count } = subtotal;
+  const amount = formatAmount(subtotal.amount);
+  return (
+    <ConfirmationDialog
+      title={t('confirmAll.title', { count })}
+      message={t('confirmAll.message', { amount, range: formatDateRange(range, 'short') })}
+      actions={[
+        { label: t('confirmAll.confirm', { count }), onPress: () => changeAll('confirmed') },
+        { label: t('confirmAll.skip'), tone: 'neutral', onPress: () => changeAll('skipped') },
+        { label: t('common.cancel'), tone: 'muted', onPress: navigation.goBack },
+      ]}
+    />
+  );
+}
