@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
+import { findChromium } from './find-chromium';
 
 interface ImageVariant {
   name: string;
@@ -38,9 +38,7 @@ const VARIANTS: ImageVariant[] = [
 
 async function renderImages(): Promise<void> {
   const markSvg = readFileSync('assets/mark.svg', 'utf8');
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: CANVAS_SIZE, height: CANVAS_SIZE } });
   for (const { name, color, background, scale } of VARIANTS) {
     await page.setContent(`
