@@ -2,7 +2,7 @@ import { formatWalkKey } from '@/lib/sync/record-set';
 import type { StoredRecords } from './test-phone';
 
 /** One version of a record that the owner wrote. */
-export interface OwnerEdit {
+interface OwnerEdit {
   key: string;
   /** Null for a setting, which no dog's deletion removes. */
   dogId: string | null;
@@ -23,7 +23,7 @@ export function listOwnerEdits({ dogs, walks, settings }: StoredRecords): OwnerE
   });
 }
 
-export function listDeletedDogIds({ dogs }: StoredRecords): string[] {
+function listDeletedDogIds({ dogs }: StoredRecords): string[] {
   return dogs.filter((dog) => dog.deletedAt !== null).map((dog) => dog.id);
 }
 

@@ -21,7 +21,7 @@ interface Device {
   savedRecords?: StoredRecords;
 }
 
-export interface SimulationResult {
+interface SimulationResult {
   account: FakeCloudAccount;
   /** The phones in use at the end, with every fault removed and one clock time. */
   phones: TestPhone[];

@@ -3,7 +3,7 @@ import { SignedOutError, type PulledSnapshot, type SnapshotStore } from './cloud
 import { decodeSnapshot, encodeSnapshot } from './snapshot-codec';
 import type { TimerScope } from './timer-scope';
 
-export interface CloudFileStat {
+interface CloudFileStat {
   size: number;
   modifiedAt: number;
 }

@@ -8,7 +8,7 @@ import { listWalkRecordPage } from '../database/walk-repository';
 import { WALK_PAGE_SIZE, type RecordSet } from './record-set';
 import type { TimerScope } from './timer-scope';
 
-export interface LocalRecords {
+interface LocalRecords {
   revision: number;
   records: RecordSet;
 }

@@ -10,7 +10,7 @@ import {
 } from './snapshot-schema';
 import type { TimerScope } from './timer-scope';
 
-export type DecodedSnapshot =
+type DecodedSnapshot =
   { state: 'changed'; records: RecordSet } | { state: 'invalid' | 'newerFormat' };
 
 function encodeWalk(walk: WalkRecord, dogs: Dog[]): WalkTuple {
