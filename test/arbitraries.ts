@@ -28,3 +28,25 @@ export const newDogArbitrary: fc.Arbitrary<NewDog> = fc
     countFrom: fc.nat(MAX_BACKFILL_DAYS).map((dayCount) => addDays(TODAY, -dayCount)),
   })
   .map(buildNewDog);
+
+const SYNTAX_FRAGMENTS = [
+  ...'=+-@\t\r\n,;"\'<>&\\/ ',
+  '</div>',
+  '<script>',
+  '&amp;',
+  '{{date}}',
+  '$&',
+];
+
+/** Non-empty Unicode text that is rich in the syntax of CSV, HTML, templates and paths. */
+export const userTextArbitrary = fc
+  .array(
+    fc.oneof(
+      fc.constantFrom(...SYNTAX_FRAGMENTS),
+      fc.string({ unit: 'grapheme', minLength: 1, maxLength: 3 }),
+    ),
+    {
+      minLength: 1,
+    },
+  )
+  .map((fragments) => fragments.join(''));
