@@ -18,6 +18,8 @@ export interface Region {
   currency: string;
   weekStart: WeekStart;
   decimalSeparator: string;
+  /** When omitted, times follow the custom of `regionCode`. */
+  hourCycle?: 'h12' | 'h23';
 }
 
 /** The subset of AsyncStorage that the app uses. An iPhone's own backup leaves it out. */

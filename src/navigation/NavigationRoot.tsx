@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useArrivalToast } from '@/hooks/use-arrival-toast';
@@ -29,7 +30,12 @@ export function NavigationRoot(): ReactElement {
 
   return (
     <>
-      <Navigation theme={theme} documentTitle={DOCUMENT_TITLE} />
+      <Navigation
+        // A field under a transparent modal would otherwise keep its keyboard open on Android.
+        onStateChange={Keyboard.dismiss}
+        theme={theme}
+        documentTitle={DOCUMENT_TITLE}
+      />
       <ToastHost bottomOffset={insets.bottom + TAB_BAR_HEIGHT + SPACING.md} />
     </>
   );

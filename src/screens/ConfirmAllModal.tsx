@@ -28,6 +28,7 @@ export function ConfirmAllModal(): ReactElement | null {
     <ConfirmationDialog
       title={t('confirmAll.title', { count })}
       message={t('confirmAll.message', { amount, range: formatDateRange(range, 'short') })}
+      onDismiss={navigation.goBack}
       actions={[
         { label: t('confirmAll.confirm', { count }), onPress: () => changeAll('confirmed') },
         { label: t('confirmAll.skip'), tone: 'neutral', onPress: () => changeAll('skipped') },

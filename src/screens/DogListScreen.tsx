@@ -9,6 +9,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Row } from '@/components/ui/Row';
 import { useDogListViewModel } from '@/hooks/use-dog-list-view-model';
+import { hasSharedName } from '@/lib/sync/duplicate-dogs';
 import { pickDistinctColor } from '@/theme/dog-colors';
 
 export function DogListScreen(): ReactElement {
@@ -42,6 +43,7 @@ export function DogListScreen(): ReactElement {
         <DogSummaryCard
           key={dog.id}
           dog={dog}
+          isNameShared={hasSharedName(dog, dogs)}
           onPress={() => navigation.navigate('DogEditor', { dog })}
         />
       ))}

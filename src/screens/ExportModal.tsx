@@ -10,12 +10,14 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Sheet } from '@/components/ui/Sheet';
 import { useExportViewModel } from '@/hooks/use-export-view-model';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useScrollToEnd } from '@/hooks/use-scroll-to-end';
 import type { DateRange } from '@/lib/billing/local-date';
 
 export function ExportModal({ route }: StaticScreenProps<{ period: DateRange }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDateRange } = useFormatters();
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
   const viewModel = useExportViewModel(route.params.period);
   const sheetProps = {
     title: t('export.title'),
@@ -35,6 +37,7 @@ export function ExportModal({ route }: StaticScreenProps<{ period: DateRange }>)
   return (
     <Sheet
       {...sheetProps}
+      scrollRef={scrollRef}
       errorMessage={viewModel.errorMessage}
       footer={
         <ActionButton
@@ -55,7 +58,9 @@ export function ExportModal({ route }: StaticScreenProps<{ period: DateRange }>)
       {count > 0 && (
         <Notice message={t('export.pendingNotice', { count, amount: formatAmount(amount) })} />
       )}
-      {format === 'png' && <ImagePreviewSection ref={imageRef} statement={statement} />}
+      {format === 'png' && (
+        <ImagePreviewSection ref={imageRef} statement={statement} onLayout={scrollToEnd} />
+      )}
     </Sheet>
   );
 }

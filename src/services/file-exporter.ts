@@ -26,13 +26,13 @@ function deleteIfPresent(entry: File | Directory): void {
 /** iOS ignores `@page` margins and Android ignores the `margins` option, so each gets only its own. */
 function getPrintOptions(html: string, paperSize: PaperSize): FilePrintOptions {
   const margin = PAGE_MARGIN_POINTS;
+  const size = PAPER_POINTS[paperSize];
+  if (Platform.OS === 'ios') {
+    return { ...size, html, margins: { top: margin, right: margin, bottom: margin, left: margin } };
+  }
   const pageStyle = `<style>@page { margin: ${margin}pt; }</style>`;
-  const content = Platform.select<FilePrintOptions>({
-    ios: { html, margins: { top: margin, right: margin, bottom: margin, left: margin } },
-    // Without `textZoom`, the WebView would scale the statement by the phone's text size.
-    default: { html: html.replace('</head>', `${pageStyle}</head>`), textZoom: 100 },
-  });
-  return { ...PAPER_POINTS[paperSize], ...content };
+  // Without `textZoom`, the WebView would scale the statement by the phone's text size.
+  return { ...size, html: html.replace('</head>', `${pageStyle}</head>`), textZoom: 100 };
 }
 
 /** Names a complete `temporaryFile` and shares it, so that no partial file ever has `fileName`. */

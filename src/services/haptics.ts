@@ -1,5 +1,13 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export function playHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Light);
+  // On Android, `impactAsync` drives the vibrator and ignores the touch feedback setting.
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Context_Click);
+  else void impactAsync(ImpactFeedbackStyle.Light);
 }

@@ -18,5 +18,6 @@ export function getDeviceRegion(): Region {
     currency: locale.currencyCode || 'USD',
     weekStart: getWeekStart(calendar.firstWeekday),
     decimalSeparator: locale.decimalSeparator || '.',
+    hourCycle: calendar.uses24hourClock ? 'h23' : 'h12',
   };
 }

@@ -34,7 +34,10 @@ export function DayCell({ date, isHighlighted, markers, onPress }: DayCellProps)
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.number, isHighlighted && { backgroundColor: palette.accent }]}>
+      <View
+        collapsable={false}
+        style={[styles.number, isHighlighted && { backgroundColor: palette.accent }]}
+      >
         <AppText
           weight={isHighlighted ? 'bold' : 'medium'}
           color={isHighlighted ? 'textOnAccent' : regularColor}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { countCodePoints, MAX_NOTE_LENGTH } from '@/lib/billing/text-limits';
 import { SPACING } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -27,7 +27,9 @@ export function NoteField({ isTooLong, ...fieldProps }: NoteFieldProps): ReactEl
   return (
     <>
       <Row style={styles.row}>
-        <Icon name="create-outline" size={16} />
+        <View style={styles.icon}>
+          <Icon name="create-outline" size={16} />
+        </View>
         <TextField
           {...fieldProps}
           multiline
@@ -55,6 +57,7 @@ export function NoteField({ isTooLong, ...fieldProps }: NoteFieldProps): ReactEl
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxs },
+  icon: { alignSelf: 'flex-start', marginTop: SPACING.md + SPACING.xxs },
   // iOS gives a multiline input its own top padding unless `paddingTop` is set.
   input: { flex: 1, paddingTop: SPACING.md + 1, paddingBottom: SPACING.md },
   counter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },

@@ -33,7 +33,7 @@ export function CountFromSection({ fields, onOpenCalendar }: CountFromSectionPro
   const [openMonth, setOpenMonth] = useState<LocalDate | null>(null);
   const { countFrom, schedule } = fields.values;
   const errorCode = fields.errors.countFrom;
-  const dateText = formatDate(countFrom, 'weekdayShort');
+  const dateText = formatDate(countFrom, 'weekdayShort', 'never');
   const isPeriodStart = countFrom === periodStart;
 
   function selectDate(date: LocalDate): void {

@@ -6,13 +6,20 @@ import { RADII } from '@/theme/tokens';
 import { Section } from '../ui/Section';
 import { SummaryImage } from './SummaryImage';
 
-export function ImagePreviewSection(props: ComponentProps<typeof SummaryImage>): ReactElement {
+interface ImagePreviewSectionProps extends ComponentProps<typeof SummaryImage> {
+  onLayout(): void;
+}
+
+export function ImagePreviewSection({
+  onLayout,
+  ...imageProps
+}: ImagePreviewSectionProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <Section title={t('export.preview')}>
-      <View style={[styles.frame, { borderColor: palette.separator }]}>
-        <SummaryImage {...props} />
+      <View onLayout={onLayout} style={[styles.frame, { borderColor: palette.separator }]}>
+        <SummaryImage {...imageProps} />
       </View>
     </Section>
   );

@@ -50,6 +50,8 @@ export function PendingWalkList({
       contentContainerStyle={styles.content}
       itemLayoutAnimation={LAYOUT_ANIMATION}
       skipEnteringExitingAnimations
+      // On Android, clipping makes the last row blink during an exit animation.
+      removeClippedSubviews={false}
       windowSize={5}
       renderItem={({ item }) =>
         'walk' in item ? (

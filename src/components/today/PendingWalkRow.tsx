@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   content: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: SPACING.sm },
-  summary: { flexGrow: 1, flexBasis: 150 },
+  summary: { flexGrow: 1, flexBasis: 140 },
   text: { flex: 1 },
   nameRow: { flexWrap: 'wrap' },
   actions: { marginLeft: 'auto', flexWrap: 'wrap' },

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   bar: { width: '40%' },
   figures: { rowGap: SPACING.sm },
-  figure: { maxWidth: '100%' },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 });

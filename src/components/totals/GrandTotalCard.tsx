@@ -48,7 +48,7 @@ export function GrandTotalCard({ totals, isPeriodOver }: GrandTotalCardProps): R
         {SIDE_FIGURES.map(({ key, color }) => (
           <Row
             key={key}
-            isSpread
+            style={styles.sideFigure}
             accessible
             role="group"
             aria-label={`${t(`figures.${key}`)}, ${formatAmount(totals[key].amount)}`}
@@ -70,5 +70,6 @@ export function GrandTotalCard({ totals, isPeriodOver }: GrandTotalCardProps): R
 const styles = StyleSheet.create({
   card: { rowGap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
   column: { maxWidth: '100%' },
-  sideFigures: { gap: SPACING.xs },
+  sideFigures: { flexGrow: 1, gap: SPACING.xs },
+  sideFigure: { justifyContent: 'flex-end' },
 });

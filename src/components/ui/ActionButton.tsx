@@ -11,6 +11,7 @@ const TONES = {
   primary: { fill: 'accent', text: 'textOnAccent' },
   tinted: { fill: 'accentTint', text: 'accent' },
   neutral: { fill: 'control', text: 'text' },
+  card: { fill: 'card', text: 'text' },
   muted: { fill: 'control', text: 'secondaryText' },
   destructive: { fill: 'destructiveTint', text: 'destructive' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;

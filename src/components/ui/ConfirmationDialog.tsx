@@ -8,10 +8,14 @@ import { ANIMATION_DURATION_MS, RADII, SPACING } from '@/theme/tokens';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 
-export interface ConfirmationDialogProps {
+export interface DialogContent {
   title: string;
   message: string;
   actions: Pick<ActionButtonProps, 'label' | 'tone' | 'onPress'>[];
+}
+
+interface ConfirmationDialogProps extends DialogContent {
+  onDismiss(): void;
 }
 
 /**
@@ -22,6 +26,7 @@ export function ConfirmationDialog({
   title,
   message,
   actions,
+  onDismiss,
 }: ConfirmationDialogProps): ReactElement {
   const palette = usePalette();
   useAnnouncement(title);
@@ -29,6 +34,8 @@ export function ConfirmationDialog({
     <Animated.View
       role="alertdialog"
       aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
       aria-label={title}
       entering={FadeIn.duration(ANIMATION_DURATION_MS)}
       style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}

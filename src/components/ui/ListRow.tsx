@@ -48,7 +48,10 @@ export function ListRow({
           )}
         </View>
         {typeof value === 'string' ? (
-          <AppText variant="secondary" color="secondaryText">
+          <AppText
+            variant={detail ? 'body' : 'secondary'}
+            color={detail ? 'text' : 'secondaryText'}
+          >
             {value}
           </AppText>
         ) : (

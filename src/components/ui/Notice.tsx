@@ -33,7 +33,7 @@ export function Notice({ message, title, tone = 'pending', action }: NoticeProps
       </AppText>
       {action && (
         <View style={styles.action}>
-          <ActionButton size="small" {...action} />
+          <ActionButton size="small" tone="card" {...action} />
         </View>
       )}
     </View>

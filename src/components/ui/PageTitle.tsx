@@ -20,7 +20,7 @@ export function PageTitle({ title, overline, children }: PageTitleProps): ReactE
         <AppText role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
-        <Row style={styles.actions}>{children}</Row>
+        <Row>{children}</Row>
       </Row>
     </View>
   );
@@ -31,5 +31,4 @@ const styles = StyleSheet.create({
   overline: { minHeight: 20 },
   titleRow: { minHeight: MIN_TARGET_SIZE },
   title: { paddingLeft: SPACING.xs },
-  actions: { flexWrap: 'wrap' },
 });

@@ -39,6 +39,8 @@ export function SegmentPicker<Value extends string>({
             style={styles.target}
           >
             <View
+              // Android loses the radius of a flattened view that later gains a background.
+              collapsable={false}
               style={[
                 styles.segment,
                 isSelected && [styles.selected, { backgroundColor: palette.selectedControl }],

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetMotion } from '@/hooks/use-sheet-motion';
 import { usePalette } from '@/theme/palette-context';
 import { RADII, SPACING } from '@/theme/tokens';
-import { ConfirmationDialog, type ConfirmationDialogProps } from './ConfirmationDialog';
+import { ConfirmationDialog, type DialogContent } from './ConfirmationDialog';
 import { Notice } from './Notice';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
@@ -23,7 +23,7 @@ interface SheetProps extends SheetHeaderProps {
   errorMessage?: string | null;
   footer?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
-  dialog?: ConfirmationDialogProps | null;
+  dialog?: DialogContent | null;
   children: ReactNode;
 }
 
@@ -82,7 +82,7 @@ export function Sheet({
         </KeyboardAwareScrollView>
         {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </Animated.View>
-      {dialog && <ConfirmationDialog {...dialog} />}
+      {dialog && <ConfirmationDialog {...dialog} onDismiss={headerProps.onClose} />}
     </View>
   );
 }

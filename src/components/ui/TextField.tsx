@@ -32,6 +32,7 @@ export function TextField({
       autoComplete="off"
       placeholderTextColor={palette.secondaryText}
       cursorColor={palette.accent}
+      selectionColor={palette.selection}
       style={[styles.input, font, { color: palette.text }, style]}
       {...inputProps}
     />

@@ -23,6 +23,8 @@ function ToastCard({
       </AppText>
       {action && (
         <Touchable
+          // The library claims any touch that moves two points, which would cancel the press.
+          cancelable={false}
           onPress={() => {
             hide();
             action.onPress();
@@ -55,6 +57,7 @@ export function ToastHost({ bottomOffset }: ToastHostProps): ReactElement {
       position="bottom"
       bottomOffset={bottomOffset}
       avoidKeyboard={false}
+      swipeable={false}
       visibilityTime={VISIBILITY_TIME_MS}
       animationConfig={{ type: 'timing', duration }}
     />

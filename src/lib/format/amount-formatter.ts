@@ -10,13 +10,13 @@ export interface AmountFormatter {
 }
 
 export function createAmountFormatter(region: Region, currency: string): AmountFormatter {
-  const { decimalCount } = getCurrency(currency);
+  const { decimalCount, symbol } = getCurrency(currency);
 
   function createNumberFormat(fractionDigits: number): Intl.NumberFormat {
     return new Intl.NumberFormat(region.languageTag, {
       style: 'currency',
       currency,
-      currencyDisplay: 'narrowSymbol',
+
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     });
@@ -28,7 +28,9 @@ export function createAmountFormatter(region: Region, currency: string): AmountF
   return {
     formatAmount(amount) {
       const numberFormat = amount % 100 === 0 ? wholeFormat : fractionalFormat;
-      return numberFormat.format(Number(formatDecimalAmount(amount)));
+      const text = numberFormat.format(Number(formatDecimalAmount(amount)));
+      // Hermes ignores `narrowSymbol`, so this shortens `JP¥` to `¥` and `US$` to `$`.
+      return text.replace(currency.slice(0, 2) + symbol, symbol);
     },
     formatEditableAmount(amount) {
       const text = formatDecimalAmount(amount);

@@ -43,7 +43,8 @@ export function getDayOfMonth(date: LocalDate): number {
 
 /** Dates use the app's language, English, in the order of `region`. */
 export function createDateFormatter(region: Region, today: LocalDate): DateFormatter {
-  const locale = `en-${region.regionCode}`;
+  // Without the second entry, Hermes on Android uses the phone's language for an unknown locale.
+  const locales = [`en-${region.regionCode}`, 'en'];
   const formatCache = new Map<string, Intl.DateTimeFormat>();
 
   function formatDate(date: LocalDate, style: DateStyle, yearDisplay = 'auto'): string {
@@ -52,7 +53,7 @@ export function createDateFormatter(region: Region, today: LocalDate): DateForma
     const cacheKey = `${style}/${hasYear}`;
     const format =
       formatCache.get(cacheKey) ??
-      new Intl.DateTimeFormat(locale, {
+      new Intl.DateTimeFormat(locales, {
         ...DATE_STYLES[style],
         year: hasYear ? 'numeric' : undefined,
         timeZone: 'UTC',
@@ -73,8 +74,9 @@ export function createDateFormatter(region: Region, today: LocalDate): DateForma
       return `${isSameMonth && isDayFirst ? getDayOfMonth(start) : startText} – ${endText}`;
     },
     formatTime(timestamp, timeZone) {
-      const options = { hour: 'numeric', minute: '2-digit', timeZone } as const;
-      return new Intl.DateTimeFormat(locale, options).format(timestamp);
+      const { hourCycle } = region;
+      const options = { hour: 'numeric', minute: '2-digit', hourCycle, timeZone } as const;
+      return new Intl.DateTimeFormat(locales, options).format(timestamp);
     },
   };
 }
