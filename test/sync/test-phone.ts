@@ -16,7 +16,9 @@ import { openAppSession, type AppSession, type AppState } from '@/stores/app-ses
 import { TODAY, UK_REGION } from '../builders';
 import { createFakeClock, type FakeClock } from '../fakes/fake-clock';
 import { createFakeCloud, type FakeCloud, type FakeCloudAccount } from '../fakes/fake-cloud';
+import { createFakeFileExporter, type FakeFileExporter } from '../fakes/fake-file-exporter';
 import { createFakeFlagStore } from '../fakes/fake-flag-store';
+import { createFakeForeground } from '../fakes/fake-foreground';
 import { openNodeSqlDriver } from '../fakes/node-sql-driver';
 
 export interface StoredRecords extends RecordSet {
@@ -27,6 +29,7 @@ export interface StoredRecords extends RecordSet {
 export interface TestPhone {
   clock: FakeClock;
   cloud: FakeCloud;
+  fileExporter: FakeFileExporter;
   /** Each launch reads these, so a test can replace one beforehand. */
   services: Services;
   session: AppSession;
@@ -94,12 +97,14 @@ function createDatabasePath(): string {
 export function createTestPhone(account: FakeCloudAccount, time = TODAY): TestPhone {
   const clock = createFakeClock(time);
   const cloud = createFakeCloud(account);
-  const foregroundListeners = new Set<(isForeground: boolean) => void>();
+  const foreground = createFakeForeground();
+  const fileExporter = createFakeFileExporter();
   let session: AppSession | undefined;
 
   const phone: TestPhone = {
     clock,
     cloud,
+    fileExporter,
     databasePath: createDatabasePath(),
     services: {
       async openSqlDriver() {
@@ -113,10 +118,9 @@ export function createTestPhone(account: FakeCloudAccount, time = TODAY): TestPh
       region: UK_REGION,
       generateId: randomUUID,
       playHaptic: () => undefined,
-      subscribeToForeground(listener) {
-        foregroundListeners.add(listener);
-        return () => foregroundListeners.delete(listener);
-      },
+      fileExporter,
+      setNativeTheme: jest.fn(),
+      subscribeToForeground: foreground.subscribe,
     },
     get session() {
       if (!session) throw new Error('The app has not been launched on this phone');
@@ -131,8 +135,7 @@ export function createTestPhone(account: FakeCloudAccount, time = TODAY): TestPh
     async close() {
       if (session && openSessions.delete(session)) await session.close();
     },
-    setForeground: (isForeground) =>
-      foregroundListeners.forEach((listener) => listener(isForeground)),
+    setForeground: foreground.setForeground,
     sync() {
       phone.setForeground(true);
       return waitForSync();
