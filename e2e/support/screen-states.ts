@@ -130,7 +130,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'totals-crowded': [CROWDED, showTab('Totals')],
   'totals-crowded-end': [CROWDED, showTab('Totals'), showText('Check an invoice')],
   'export-pdf': [DEMO, ...EXPORT],
-  'export-image': [DEMO, ...EXPORT, choose('Summary image'), showText('Walktab')],
+  'export-image': [DEMO, ...EXPORT, choose('Summary image')],
   'export-empty-period': [DEMO, showTab('Totals'), press('Next period', 'Export')],
   'export-failed': [`${DEMO}&export=failing`, ...EXPORT, press('Share PDF')],
   'export-crowded': [CROWDED, ...EXPORT],
