@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { CommandError } from '@/lib/commands/command';
 import { useExclusiveTask } from './use-exclusive-task';
 
-export interface EditorDialog {
+interface EditorDialog {
   title: string;
   message: string;
   actions: { label: string; tone: 'tinted' | 'neutral' | 'destructive'; onPress(): void }[];

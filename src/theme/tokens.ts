@@ -37,3 +37,10 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Large variants grow less than body text, as the platforms' own text styles do. */
+export const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  amount: COMPACT_FONT_SCALE,
+  title: COMPACT_FONT_SCALE,
+  heading: 1.6,
+};

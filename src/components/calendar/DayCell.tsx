@@ -7,10 +7,13 @@ import type { DayMarker } from '@/lib/billing/day-markers';
 import type { LocalDate } from '@/lib/billing/local-date';
 import { getDayOfMonth } from '@/lib/format/date-formatter';
 import { usePalette } from '@/theme/palette-context';
-import { COMPACT_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE, RADII } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { DayDots } from './DayDots';
+
+// Extends the target over the first row of dots.
+const DOTS_HIT_SLOP = { bottom: 8 };
 
 interface DayCellProps {
   date: LocalDate;
@@ -29,35 +32,34 @@ export function DayCell({ date, isHighlighted, markers, onPress }: DayCellProps)
   );
 
   return (
-    <Touchable
-      aria-label={[formatDate(date, 'weekdayLong'), ...markerNames].join(', ')}
-      onPress={onPress}
-      style={styles.cell}
-    >
-      <View
-        collapsable={false}
-        style={[styles.number, isHighlighted && { backgroundColor: palette.accent }]}
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={[formatDate(date, 'weekdayLong'), ...markerNames].join(', ')}
+        onPress={onPress}
+        hitSlop={markers && DOTS_HIT_SLOP}
+        style={styles.target}
       >
-        <AppText
-          weight={isHighlighted ? 'bold' : 'medium'}
-          color={isHighlighted ? 'textOnAccent' : regularColor}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        <View
+          collapsable={false}
+          style={[styles.number, isHighlighted && { backgroundColor: palette.accent }]}
         >
-          {getDayOfMonth(date)}
-        </AppText>
-      </View>
+          <AppText
+            weight={isHighlighted ? 'bold' : 'medium'}
+            color={isHighlighted ? 'textOnAccent' : regularColor}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {getDayOfMonth(date)}
+          </AppText>
+        </View>
+      </Touchable>
       {markers && <DayDots markers={markers} />}
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    paddingVertical: SPACING.xs,
-  },
+  cell: { alignSelf: 'stretch' },
+  target: { alignItems: 'center' },
   number: {
     width: 34,
     height: 34,

@@ -23,7 +23,7 @@ export function DayDots({ markers }: DayDotsProps): ReactElement {
   const size = markers.length < DOTS_PER_ROW ? DOT_SIZE : SMALL_DOT_SIZE;
   const hiddenCount = markers.length - shownMarkers.length;
   return (
-    <View style={styles.dots}>
+    <View aria-hidden style={styles.dots}>
       {shownMarkers.map(({ dog, status }) => (
         <DogDot key={dog.id} color={dog.color} size={size} isHollow={status === 'pending'} />
       ))}
@@ -50,7 +50,10 @@ const styles = StyleSheet.create({
     gap: DOT_GAP,
     width: DOTS_PER_ROW * (SMALL_DOT_SIZE + DOT_GAP) + DOT_GAP,
     minHeight: DOT_SIZE,
-    marginTop: 3,
+    alignSelf: 'center',
+    marginTop: -DOT_GAP,
+    marginBottom: DOT_GAP,
+    pointerEvents: 'none',
   },
   label: { fontSize: 10, lineHeight: 11 },
 });

@@ -31,7 +31,7 @@ export function DogsLinkCard({ dogs, onPress }: DogsLinkCardProps): ReactElement
             ))}
             {dogs.length > MAX_DOT_COUNT && (
               <AppText variant="secondary" color="secondaryText">
-                +{dogs.length - MAX_DOT_COUNT}
+                {dogs.length}
               </AppText>
             )}
           </Row>

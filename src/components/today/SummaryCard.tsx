@@ -43,14 +43,16 @@ export function SummaryCard({ report, onPress }: SummaryCardProps): ReactElement
       onPress={onPress}
       style={[styles.card, { backgroundColor: palette.summary }]}
     >
+      <Row isSpread>
+        <AppText aria-hidden {...LABEL_PROPS}>
+          {t('figures.owedSoFar')}
+        </AppText>
+        <AppText {...LABEL_PROPS}>{formatDateRange(report.period, 'short', 'never')}</AppText>
+      </Row>
       <Touchable
         aria-label={getFigureName(t('figures.owedSoFar'), confirmed.amount)}
         onPress={onPress}
       >
-        <Row isSpread>
-          <AppText {...LABEL_PROPS}>{t('figures.owedSoFar')}</AppText>
-          <AppText {...LABEL_PROPS}>{formatDateRange(report.period, 'short', 'never')}</AppText>
-        </Row>
         <AmountText variant="amount" color="summaryText" amount={confirmed.amount} />
       </Touchable>
       <View style={styles.bar}>

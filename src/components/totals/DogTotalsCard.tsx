@@ -37,11 +37,11 @@ export function DogTotalsCard({ totals }: DogTotalsCardProps): ReactElement {
   return (
     <InsetCard accessible role="group" aria-label={[dog.name, ...spokenFigures].join(', ')}>
       <View style={styles.content}>
-        <Row gap={SPACING.md}>
-          <DogDot color={dog.color} />
-          <AppText weight="semibold" style={styles.name}>
-            {dog.name}
-          </AppText>
+        <Row isSpread style={styles.wrappingRow}>
+          <Row gap={SPACING.md}>
+            <DogDot color={dog.color} />
+            <AppText weight="semibold">{dog.name}</AppText>
+          </Row>
           <View style={styles.bar}>
             <TotalsBar
               totals={totals}
@@ -51,7 +51,7 @@ export function DogTotalsCard({ totals }: DogTotalsCardProps): ReactElement {
             />
           </View>
         </Row>
-        <Row isSpread style={styles.figures}>
+        <Row isSpread style={styles.wrappingRow}>
           {figures.map(({ key, color, alignItems, label, amount }) => (
             <View key={key} style={[styles.figure, { alignItems }]}>
               <AppText variant="caption" color="secondaryText">
@@ -72,8 +72,8 @@ export function DogTotalsCard({ totals }: DogTotalsCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  name: { flex: 1 },
-  bar: { width: '40%' },
-  figures: { rowGap: SPACING.sm },
+
+  bar: { width: '45%', marginLeft: 'auto' },
+  wrappingRow: { rowGap: SPACING.sm },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });

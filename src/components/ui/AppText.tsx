@@ -3,8 +3,8 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/palette-context';
 import type { ColorName } from '@/theme/palettes';
 import {
-  COMPACT_FONT_SCALE,
   FONT_FAMILIES,
+  FONT_SCALE_LIMITS,
   TEXT_STYLES,
   type FontWeight,
   type TextVariant,
@@ -29,9 +29,8 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const isDisplaySize = variant === 'amount' || variant === 'title';
-  const fontScaleLimit =
-    use(FontScaleLimitContext) ?? (isDisplaySize ? COMPACT_FONT_SCALE : undefined);
+
+  const fontScaleLimit = use(FontScaleLimitContext) ?? FONT_SCALE_LIMITS[variant];
   return (
     <Text
       maxFontSizeMultiplier={fontScaleLimit}

@@ -20,7 +20,7 @@ export interface Settings {
   theme: ThemePreference;
 }
 
-export type SettingKey = keyof Settings;
+type SettingKey = keyof Settings;
 
 /** A key together with a value of that key's type. */
 export type SettingEntry = { [Key in SettingKey]: { key: Key; value: Settings[Key] } }[SettingKey];
