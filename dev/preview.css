@@ -20,6 +20,7 @@
   flex: 1;
   min-width: 0;
   overflow: clip;
+  user-select: none;
 }
 
 .panel {
