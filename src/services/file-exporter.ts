@@ -59,7 +59,8 @@ export const fileExporter: FileExporter = {
   async shareCsv(fileName, text) {
     const temporaryFile = new File(Paths.cache, 'export.tmp');
     try {
-      temporaryFile.write(text);
+      // Bytes reach the file unchanged, while a native string conversion may drop the byte-order mark.
+      temporaryFile.write(new TextEncoder().encode(text));
     } catch (error) {
       deleteIfPresent(temporaryFile);
       throw error;

@@ -62,7 +62,8 @@ export class File {
     return files.has(this.uri);
   }
 
-  write(text: string): void {
+  write(bytes: Uint8Array): void {
+    const text = Buffer.from(bytes).toString();
     const isFailing = failingOperations.delete('write');
     files.set(this.uri, isFailing ? text.slice(0, 1) : text);
     if (isFailing) throw new Error('Injected write failure');

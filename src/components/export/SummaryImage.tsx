@@ -57,7 +57,11 @@ export function SummaryImage({ statement, ref }: SummaryImageProps): ReactElemen
                     confirmed: totals.confirmed.count,
                     pending: totals.pending.count,
                   })}
-                  value={<AmountText weight="semibold" amount={totals.confirmed.amount} />}
+                  value={
+                    <AppText weight="semibold" style={styles.amount}>
+                      {formatAmount(totals.confirmed.amount)}
+                    </AppText>
+                  }
                 />
               ))}
             </InsetCard>
@@ -88,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.summary,
     backgroundColor: LIGHT_PALETTE.summary,
   },
+  amount: { marginLeft: 'auto' },
   footer: { paddingHorizontal: SPACING.sm },
   footnote: { flex: 1 },
 });

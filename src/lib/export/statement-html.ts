@@ -9,6 +9,9 @@ import { STATEMENT_STYLES } from './statement-styles';
 
 type TextContext = AmountFormatter & DateFormatter & { t: TFunction };
 
+// A day with more rows can run over a page, so each of its rows repeats the date.
+const MAX_ROWS_ON_ONE_PAGE = 5;
+
 function renderWalk(walk: WalkWithDog, dateText: string, { t, formatAmount }: TextContext): string {
   const markers = [
     walk.priceOverridden && `<span class="marker">${t('statement.override')}</span>`,
@@ -31,7 +34,11 @@ function renderDays(walks: WalkWithDog[], context: TextContext): string {
   const days = [...groupByDate(walks)].map(([date, dayWalks]) => {
     const dateText = formatDate(date, 'weekdayShort', 'never');
     const rows = dayWalks.map((walk, index) =>
-      renderWalk(walk, index === 0 ? dateText : '', context),
+      renderWalk(
+        walk,
+        index === 0 || dayWalks.length > MAX_ROWS_ON_ONE_PAGE ? dateText : '',
+        context,
+      ),
     );
     return `<tr><td><div class="day">${rows.join('')}</div></td></tr>`;
   });
