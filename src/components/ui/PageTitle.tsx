@@ -27,7 +27,7 @@ export function PageTitle({ title, overline, children }: PageTitleProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: SPACING.sm },
+  container: { paddingTop: SPACING.md },
   overline: { minHeight: 20 },
   titleRow: { minHeight: MIN_TARGET_SIZE },
   title: { paddingLeft: SPACING.xs },

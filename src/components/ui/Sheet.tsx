@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { useSheetMotion } from '@/hooks/use-sheet-motion';
 import { usePalette } from '@/theme/palette-context';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -40,6 +41,8 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { animatedStyle, panHandlers } = useSheetMotion(headerProps.onClose);
+  // On Android, a toast from the screen below would cover the sheet's buttons.
+  useEffect(() => Toast.hide(), []);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
   return (
@@ -59,7 +62,7 @@ export function Sheet({
         style={[
           styles.sheet,
           isFullHeight && styles.fullHeight,
-          { marginTop: insets.top + SPACING.sm, backgroundColor: palette.sheet },
+          { marginTop: insets.top + SPACING.md, backgroundColor: palette.sheet },
           animatedStyle,
         ]}
       >
