@@ -78,6 +78,12 @@ for (const [weekStart, expectedGrid] of Object.entries(SEVEN_COLUMN_GRIDS)) {
   });
 }
 
+const SWIPE_EVENTS = [
+  { type: 'touchStart' as const, touchPoints: [{ x: 340, y: 280 }] },
+  ...[320, 240, 140, 20].map((x) => ({ type: 'touchMove' as const, touchPoints: [{ x, y: 280 }] })),
+  { type: 'touchEnd' as const, touchPoints: [] },
+];
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
@@ -86,18 +92,15 @@ test.describe('on a touch screen', () => {
     await openTab(page, 'Calendar');
     await expect(page.getByText('January 2027')).toBeVisible();
     const devTools = await page.context().newCDPSession(page);
+    const startTime = Date.now() / 1000;
 
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: [{ x: 340, y: 280 }],
-    });
-    for (const x of [320, 240, 140, 20]) {
+    for (const [index, event] of SWIPE_EVENTS.entries()) {
+      // Explicit timestamps, in seconds, fix the swipe's velocity.
       await devTools.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: [{ x, y: 280 }],
+        ...event,
+        timestamp: startTime + index / 50,
       });
     }
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
     await expect(page.getByText('February 2027')).toBeVisible();
   });

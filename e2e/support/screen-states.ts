@@ -20,15 +20,15 @@ const DEMO = 'scenario=demo';
 const CROWDED = 'scenario=crowded';
 const BACKFILL = 'scenario=backfill';
 
-const press =
+const tapButtons =
   (...names: (string | RegExp)[]): Step =>
   (page) =>
     pressButtons(page, ...names);
-const choose =
+const tapOption =
   (name: string): Step =>
   (page) =>
     chooseOption(page, name);
-const fill =
+const fillField =
   (name: string, text: string): Step =>
   (page) =>
     getField(page, name).fill(text);
@@ -53,27 +53,39 @@ const showText =
       .last()
       .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
-const HIDE_WEEKENDS = [showTab('Settings'), press(/^Weekends/), choose('Hide')];
-const NEW_DOG = [press('Add your first dog'), (page: Page) => fillWeekdayDog(page, 'Otis', '12')];
-const EDIT_DOG = [openDogList, press(/^Biscuit, Mon/)];
-const EXPORT = [showTab('Totals'), press('Export')];
-const INVOICE = [showTab('Totals'), press('Check an invoice')];
+const HIDE_WEEKENDS = [showTab('Settings'), tapButtons(/^Weekends/), tapOption('Hide')];
+const NEW_DOG = [
+  tapButtons('Add your first dog'),
+  (page: Page) => fillWeekdayDog(page, 'Otis', '12'),
+];
+const EDIT_DOG = [openDogList, tapButtons(/^Biscuit, Mon/)];
+const EXPORT = [showTab('Totals'), tapButtons('Export')];
+const INVOICE = [showTab('Totals'), tapButtons('Check an invoice')];
 const SHOW_RECORDS = [showTab('Settings'), showText('Export all walks')];
 
 /** Every screen and state, for the screenshots and for the accessibility tests. */
 export const SCREEN_STATES: Record<string, ScreenState> = {
   'today-first-launch': [EMPTY, showText('Add your first dog')],
   'today-awaiting': [DEMO, showText('Owed so far')],
-  'today-confirm-all': [DEMO, press(/^Confirm all 5/), showText('Confirm all 5 walks?')],
-  'today-caught-up': [DEMO, press(/^Confirm all 5/, 'Confirm 5 walks'), showText('All caught up')],
+  'today-confirm-all': [DEMO, tapButtons(/^Confirm all 5/), showText('Confirm all 5 walks?')],
+  'today-caught-up': [
+    DEMO,
+    tapButtons(/^Confirm all 5/, 'Confirm 5 walks'),
+    showText('All caught up'),
+  ],
   'today-backfill': [BACKFILL, showText('Owed so far')],
   'today-new-period': [`${DEMO}&now=2027-02-08T09:41`, showText('Last period')],
   'today-wrong-date': [`${DEMO}&now=2026-12-11T09:41`, showText(/date looks wrong/)],
+  'today-accept-date': [
+    `${DEMO}&now=2027-01-10T09:41`,
+    tapButtons("Today's date is correct"),
+    showText(/^Is today really/),
+  ],
   'today-crowded': [CROWDED, showText('Owed so far')],
   'today-us-region': [`${DEMO}&region=US`, showText('Owed so far')],
   'today-save-failed': [
     `${DEMO}&database=read-only`,
-    press('Confirm all for today'),
+    tapButtons('Confirm all for today'),
     showText(/Couldn't save/),
   ],
   'today-restored': [DEMO, waitForCloudSave, loadQuery('phone=new'), showText(/^Restored/)],
@@ -82,7 +94,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     waitForCloudSave,
     loadQuery('phone=new&cloud=failing'),
     ...NEW_DOG,
-    press('Save'),
+    tapButtons('Save'),
     showText('Confirm all for today'),
     loadQuery(''),
     showText('Otis is listed twice'),
@@ -92,24 +104,24 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   'calendar-demo': [DEMO, showTab('Calendar')],
   'calendar-no-dogs': [EMPTY, showTab('Calendar')],
-  'calendar-one-dog': [BACKFILL, showTab('Calendar'), press('Previous month')],
+  'calendar-one-dog': [BACKFILL, showTab('Calendar'), tapButtons('Previous month')],
   'calendar-weekends-hidden': [DEMO, ...HIDE_WEEKENDS, showTab('Calendar')],
   'calendar-crowded': [CROWDED, showTab('Calendar')],
   'day-demo': [DEMO, showDay('Wednesday 13')],
-  'day-add-walk': [DEMO, showDay('Wednesday 13'), press('Add walk')],
-  'day-one-off': [DEMO, showDay('Sunday 17'), press('Add walk', /^Juno, 1st walk · /)],
+  'day-add-walk': [DEMO, showDay('Wednesday 13'), tapButtons('Add walk')],
+  'day-one-off': [DEMO, showDay('Sunday 17'), tapButtons('Add walk', /^Juno, 1st walk · /)],
   'day-errors': [
     DEMO,
     showDay('Thursday 14'),
-    fill('Price, Biscuit, 1st walk', '1,250'),
-    fill('Note, Biscuit, 1st walk', 'Muddy paws again. '.repeat(29)),
+    fillField('Price, Biscuit, 1st walk', '1,250'),
+    fillField('Note, Biscuit, 1st walk', 'Muddy paws again. '.repeat(29)),
   ],
-  'day-discard': [DEMO, showDay('Thursday 14'), choose('Skipped'), press('Close')],
+  'day-discard': [DEMO, showDay('Thursday 14'), tapOption('Skipped'), tapButtons('Close')],
   'day-save-failed': [
     `${DEMO}&database=read-only`,
     showDay('Thursday 14'),
-    choose('Skipped'),
-    press('Save'),
+    tapOption('Skipped'),
+    tapButtons('Save'),
   ],
   'day-empty': [DEMO, showDay('Sunday 17')],
   'day-future': [DEMO, showDay('Wednesday 27')],
@@ -119,42 +131,43 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   'totals-demo': [DEMO, showTab('Totals')],
   'totals-no-dogs': [EMPTY, showTab('Totals')],
-  'totals-last-period': [DEMO, showTab('Totals'), press('Previous period')],
+  'totals-last-period': [DEMO, showTab('Totals'), tapButtons('Previous period')],
   'totals-weekend-note': [
     DEMO,
     ...HIDE_WEEKENDS,
     showTab('Totals'),
-    press(/^Includes/),
+    tapButtons(/^Includes/),
     showText('Check an invoice'),
   ],
   'totals-crowded': [CROWDED, showTab('Totals')],
   'totals-crowded-end': [CROWDED, showTab('Totals'), showText('Check an invoice')],
   'export-pdf': [DEMO, ...EXPORT],
-  'export-image': [DEMO, ...EXPORT, choose('Summary image')],
-  'export-empty-period': [DEMO, showTab('Totals'), press('Next period', 'Export')],
-  'export-failed': [`${DEMO}&export=failing`, ...EXPORT, press('Share PDF')],
+  'export-image': [DEMO, ...EXPORT, tapOption('Summary image')],
+  'export-empty-period': [DEMO, showTab('Totals'), tapButtons('Next period', 'Export')],
+  'export-failed': [`${DEMO}&export=failing`, ...EXPORT, tapButtons('Share PDF')],
   'export-crowded': [CROWDED, ...EXPORT],
   'invoice-empty': [DEMO, ...INVOICE],
-  'invoice-over': [DEMO, ...INVOICE, fill('Invoice total', '261.50')],
-  'invoice-matches': [DEMO, ...INVOICE, fill('Invoice total', '247.50')],
-  'invoice-unexplained': [DEMO, ...INVOICE, fill('Invoice total', '250')],
-  'invoice-crowded': [CROWDED, ...INVOICE, fill('Invoice total', '12')],
+  'invoice-over': [DEMO, ...INVOICE, fillField('Invoice total', '261.50')],
+  'invoice-price-changed': [DEMO, ...INVOICE, fillField('Invoice total', '£255')],
+  'invoice-matches': [DEMO, ...INVOICE, fillField('Invoice total', '247.50')],
+  'invoice-unexplained': [DEMO, ...INVOICE, fillField('Invoice total', '250')],
+  'invoice-crowded': [CROWDED, ...INVOICE, fillField('Invoice total', '12')],
 
   'dogs-demo': [DEMO, openDogList],
   'dogs-empty': [EMPTY, openDogList],
   'dogs-crowded': [CROWDED, openDogList],
-  'dog-new': [EMPTY, press('Add your first dog')],
-  'dog-new-preview': [EMPTY, ...NEW_DOG, press('Wednesday, 1 walk', 'Start of this period')],
-  'dog-count-from': [EMPTY, ...NEW_DOG, press(/Count from$/)],
+  'dog-new': [EMPTY, tapButtons('Add your first dog')],
+  'dog-new-preview': [EMPTY, ...NEW_DOG, tapButtons('Wednesday, 1 walk', 'Start of this period')],
+  'dog-count-from': [EMPTY, ...NEW_DOG, tapButtons(/Count from$/)],
   'dog-errors': [
     EMPTY,
-    press('Add your first dog'),
-    fill('Name', 'Baron Wigglesworth von Snufflebottom the Third'),
-    fill('Regular walk', 'ten'),
-    press(/Count from$/, ...Array<string>(4).fill('Previous month'), /21 September/),
+    tapButtons('Add your first dog'),
+    fillField('Name', 'Baron Wigglesworth von Snufflebottom the Third'),
+    fillField('Regular walk', 'ten'),
+    tapButtons(/Count from$/, ...Array<string>(4).fill('Previous month'), /21 September/),
   ],
   'dog-edit': [DEMO, ...EDIT_DOG],
-  'dog-delete': [DEMO, ...EDIT_DOG, press('Delete dog'), showText('Delete Biscuit?')],
+  'dog-delete': [DEMO, ...EDIT_DOG, tapButtons('Delete dog'), showText('Delete Biscuit?')],
 
   'settings-saved': [DEMO, waitForCloudSave],
   'settings-no-dogs': [EMPTY, ...SHOW_RECORDS],
@@ -170,13 +183,13 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'settings-export-failed': [
     `${DEMO}&export=failing`,
     showTab('Settings'),
-    press('Export all walks'),
+    tapButtons('Export all walks'),
   ],
-  'settings-start-day': [DEMO, showTab('Settings'), press(/^Period starts on/)],
-  'settings-currency': [DEMO, showTab('Settings'), press(/^Currency/)],
-  'settings-weekends': [DEMO, showTab('Settings'), press(/^Weekends/)],
-  'settings-week-start': [DEMO, showTab('Settings'), press(/^Week starts on/)],
-  'settings-theme': [DEMO, showTab('Settings'), press(/^Theme/)],
+  'settings-start-day': [DEMO, showTab('Settings'), tapButtons(/^Period starts on/)],
+  'settings-currency': [DEMO, showTab('Settings'), tapButtons(/^Currency/)],
+  'settings-weekends': [DEMO, showTab('Settings'), tapButtons(/^Weekends/)],
+  'settings-week-start': [DEMO, showTab('Settings'), tapButtons(/^Week starts on/)],
+  'settings-theme': [DEMO, showTab('Settings'), tapButtons(/^Theme/)],
 };
 
 // Longer than any of the app's animations.

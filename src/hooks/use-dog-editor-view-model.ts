@@ -5,7 +5,7 @@ import { addDog } from '@/lib/commands/add-dog';
 import { deleteDog } from '@/lib/commands/delete-dog';
 import { updateDog } from '@/lib/commands/update-dog';
 import { getProfileChanges } from '@/lib/forms/dog-form';
-import { getDogHistory } from '@/lib/queries/dog-list';
+import { getDogWalkSubtotal } from '@/lib/queries/dog-list';
 import { showToast } from './show-toast';
 import { useDogFields, type DogFieldsState } from './use-dog-fields';
 import { useEditor, type Editor } from './use-editor';
@@ -74,7 +74,7 @@ export function useDogEditorViewModel(params: DogEditorParams): DogEditorViewMod
     },
     requestDelete(existingDog) {
       editor.runTask(async () =>
-        openDeleteDialog(existingDog, await runQuery(getDogHistory, existingDog.id)),
+        openDeleteDialog(existingDog, await runQuery(getDogWalkSubtotal, existingDog.id)),
       );
     },
   };

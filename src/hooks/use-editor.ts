@@ -2,19 +2,20 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { MAX_BACKFILL_DAYS } from '@/lib/billing/dog';
 import { CommandError } from '@/lib/commands/command';
 import { useExclusiveTask } from './use-exclusive-task';
 
-interface EditorDialog {
+export interface DialogContent {
   title: string;
   message: string;
-  actions: { label: string; tone: 'tinted' | 'neutral' | 'destructive'; onPress(): void }[];
+  actions: { label: string; tone?: 'tinted' | 'neutral' | 'destructive'; onPress(): void }[];
 }
 
 export interface Editor {
-  dialog: EditorDialog | null;
+  dialog: DialogContent | null;
   errorMessage: string | null;
-  openDialog(dialog: EditorDialog): void;
+  openDialog(dialog: DialogContent): void;
   closeDialog(): void;
   /** Closes the editor, asking first when it has unsaved changes. */
   requestClose(): void;
@@ -28,16 +29,18 @@ export interface Editor {
 export function useEditor(hasUnsavedChanges: boolean): Editor {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [dialog, setDialog] = useState<EditorDialog | null>(null);
+  const [dialog, setDialog] = useState<DialogContent | null>(null);
   const isClosing = useRef(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { runTask } = useExclusiveTask((error) =>
     setErrorMessage(
-      error instanceof CommandError ? t(`errors.command.${error.code}`) : t('errors.saveDraft'),
+      error instanceof CommandError
+        ? t(`errors.command.${error.code}`, { limit: MAX_BACKFILL_DAYS })
+        : t('errors.saveDraft'),
     ),
   );
 
-  function openDialog(nextDialog: EditorDialog): void {
+  function openDialog(nextDialog: DialogContent): void {
     Keyboard.dismiss();
     setDialog(nextDialog);
   }
@@ -46,7 +49,7 @@ export function useEditor(hasUnsavedChanges: boolean): Editor {
     setDialog(null);
   }
 
-  function close(): void {
+  function closeEditor(): void {
     if (isClosing.current) return;
     isClosing.current = true;
     navigation.goBack();
@@ -60,7 +63,7 @@ export function useEditor(hasUnsavedChanges: boolean): Editor {
       title: t('discard.title'),
       message: t('discard.message'),
       actions: [
-        { label: t('discard.discard'), tone: 'destructive', onPress: close },
+        { label: t('discard.discard'), tone: 'destructive', onPress: closeEditor },
         { label: t('discard.keepEditing'), tone: 'neutral', onPress: closeDialog },
       ],
     });
@@ -77,7 +80,7 @@ export function useEditor(hasUnsavedChanges: boolean): Editor {
       if (isClosing.current) return;
       closeDialog();
       setErrorMessage(null);
-      runTask(() => write().then(close));
+      runTask(() => write().then(closeEditor));
     },
   };
 }

@@ -26,7 +26,7 @@ interface ExportViewModel {
   isSharing: boolean;
   errorMessage: string | null;
   selectFormat(format: ExportFormat): void;
-  selectDog(dogId: string | null): void;
+  selectScope(dogId: string | null): void;
   share(): void;
 }
 
@@ -37,7 +37,7 @@ export function useExportViewModel(period: DateRange): Loadable<ExportViewModel>
   const formatters = useFormatters();
   const query = useDatabaseQuery(getPeriodReport, period);
   const [format, selectFormat] = useState<ExportFormat>('pdf');
-  const [dogId, selectDog] = useState<string | null>(null);
+  const [dogId, selectScope] = useState<string | null>(null);
   const imageRef = useRef<View>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { isRunning, runTask } = useExclusiveTask(() => setErrorMessage(t('errors.export')));
@@ -69,7 +69,7 @@ export function useExportViewModel(period: DateRange): Loadable<ExportViewModel>
     isSharing: isRunning,
     errorMessage,
     selectFormat,
-    selectDog,
+    selectScope,
     share: () => runTask(shareStatement),
   };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { setWalkStatus } from '@/lib/commands/set-walk-status';
 import { showToast } from './show-toast';
 import { useSession } from './use-session';
+import { startTapCooldown } from './use-tap-cooldown';
 
 export type ResolvedStatus = 'confirmed' | 'skipped';
 export type WalkStatusChange = (walks: { id: string }[], status: ResolvedStatus) => void;
@@ -16,6 +17,7 @@ export function useWalkStatusChange(): WalkStatusChange {
   }
 
   return (walks, status) => {
+    startTapCooldown();
     const walkIds = walks.map(({ id }) => id);
 
     function offerUndo(changedIds: string[]): void {

@@ -2,6 +2,7 @@ import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useArrivalToast } from '@/hooks/use-arrival-toast';
 import { usePalette } from '@/theme/palette-context';
@@ -37,6 +38,7 @@ export function NavigationRoot(): ReactElement {
         documentTitle={DOCUMENT_TITLE}
       />
       <ToastHost bottomOffset={insets.bottom + TAB_BAR_HEIGHT + SPACING.md} />
+      <TapGuard />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TapGuard } from '@/components/ui/TapGuard';
+import { AcceptDateModal } from '@/screens/AcceptDateModal';
 import { CalendarTab } from '@/screens/CalendarTab';
 import { ConfirmAllModal } from '@/screens/ConfirmAllModal';
 import { CurrencyModal } from '@/screens/CurrencyModal';
@@ -43,7 +45,14 @@ const RootStack = createNativeStackNavigator({
         animation: 'fade',
         animationDuration: ANIMATION_DURATION_MS,
       },
+      screenLayout: ({ children }) => (
+        <>
+          {children}
+          <TapGuard />
+        </>
+      ),
       screens: {
+        AcceptDate: AcceptDateModal,
         ConfirmAll: ConfirmAllModal,
         DayEditor: DayEditorModal,
         DogEditor: DogEditorModal,

@@ -2,23 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Sheet } from '@/components/ui/Sheet';
+import { QueryFallbackDialog } from '@/components/ui/QueryFallbackDialog';
 import { useConfirmAllViewModel } from '@/hooks/use-confirm-all-view-model';
 import { useFormatters } from '@/hooks/use-formatters';
 
-export function ConfirmAllModal(): ReactElement | null {
+export function ConfirmAllModal(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDateRange } = useFormatters();
   const viewModel = useConfirmAllViewModel();
-  if (viewModel.status === 'loading') return null;
-  if (viewModel.status === 'error') {
-    return (
-      <Sheet title={t('today.changeDay.confirmed')} onClose={navigation.goBack}>
-        <QueryFallback state={viewModel} />
-      </Sheet>
-    );
+  if (viewModel.status !== 'ready') {
+    return <QueryFallbackDialog state={viewModel} onDismiss={navigation.goBack} />;
   }
 
   const { subtotal, range, changeAll } = viewModel;
@@ -31,8 +25,8 @@ export function ConfirmAllModal(): ReactElement | null {
       onDismiss={navigation.goBack}
       actions={[
         { label: t('confirmAll.confirm', { count }), onPress: () => changeAll('confirmed') },
-        { label: t('confirmAll.skip'), tone: 'neutral', onPress: () => changeAll('skipped') },
-        { label: t('common.cancel'), tone: 'muted', onPress: navigation.goBack },
+        { label: t('confirmAll.skip'), tone: 'tinted', onPress: () => changeAll('skipped') },
+        { label: t('common.cancel'), tone: 'neutral', onPress: navigation.goBack },
       ]}
     />
   );

@@ -52,7 +52,7 @@ export function ExportModal({ route }: StaticScreenProps<{ period: DateRange }>)
       <ScopeSection
         dogs={dogs}
         selectedDogId={statement.dog?.id ?? null}
-        onSelect={viewModel.selectDog}
+        onSelect={viewModel.selectScope}
       />
       {statement.walks.length === 0 && <Notice message={t('export.emptyNotice')} />}
       {count > 0 && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AddFirstDogMessage } from '@/components/dogs/AddFirstDogMessage';
 import { CaughtUpMessage } from '@/components/today/CaughtUpMessage';
 import { PendingWalkList } from '@/components/today/PendingWalkList';
@@ -48,7 +48,6 @@ export function TodayTab(): ReactElement {
         onChangeStatus={viewModel.changeStatus}
         onOpenDay={openDay}
       />
-      {viewModel.isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </PageFrame>
   );
 }

@@ -10,7 +10,6 @@ import {
   launchApp,
   listButtonNames,
   pressButtons,
-  queryButton,
   returnToApp,
 } from './app-driver';
 
@@ -175,13 +174,34 @@ test('a row opens its day, and saving returns to Today', async () => {
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
 });
 
-test('the wrong-date notice stays until the owner accepts the date', async () => {
-  const phone = await launchApp({ dogs: [{ schedule: DAILY_SCHEDULE }] });
-  await returnToApp(phone, '2027-03-01');
-  await returnToApp(phone, '2027-01-20T10:00Z');
-  expect(screen.getByText("This phone's date looks wrong")).toBeOnTheScreen();
+describe('after the clock moves back ten days', () => {
+  const NOTICE = "This phone's date looks wrong";
 
-  await pressButtons("Today's date is correct");
+  beforeEach(async () => {
+    const phone = await launchApp({
+      settings: { autoConfirm: true },
+      dogs: [{ schedule: DAILY_SCHEDULE }],
+    });
+    await returnToApp(phone, '2027-01-30');
+    await returnToApp(phone, '2027-01-20T10:00Z');
+    await pressButtons("Today's date is correct");
+  });
 
-  expect(queryButton("Today's date is correct")).toBeNull();
+  test('accepting the date first states what it discards', () => {
+    expect(
+      screen.getByText(/^This discards 10 later walks \(£150.00 confirmed\)/),
+    ).toBeOnTheScreen();
+  });
+
+  test('the notice stays when the owner cancels', async () => {
+    await pressButtons('Cancel');
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('the notice goes when the owner agrees', async () => {
+    await pressButtons('Yes, discard later walks');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
 });

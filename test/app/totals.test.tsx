@@ -29,7 +29,7 @@ test('the summary card opens the current period after another was shown', async 
   expect(screen.getByText('This period · 11 days left')).toBeOnTheScreen();
 });
 
-test('the weekend note opens a hidden day, and stops counting a skipped walk', async () => {
+test('a hidden weekend walk can be skipped through the weekend note', async () => {
   await launchApp({
     dogs: [{ schedule: DAILY_SCHEDULE, countFrom: '2027-01-16' }],
     prepare: (phone) => phone.runCommand(updateSetting, { key: 'weekendMode', value: 'hide' }),

@@ -31,11 +31,11 @@ export function testCloudStoreContract(createSubject: (cloud: FakeCloud) => Cont
     cloud.account[OTHER_FILE_NAME] = { text, modifiedAt: 1 };
   }
 
-  function pullAll(): Promise<PulledSnapshot[]> {
+  function pullSnapshots(): Promise<PulledSnapshot[]> {
     return subject.store.pull([], timers);
   }
 
-  function pushOwn(): Promise<string> {
+  function pushOwnSnapshot(): Promise<string> {
     return subject.store.push(RECORDS, 'own', timers);
   }
 
@@ -53,26 +53,26 @@ export function testCloudStoreContract(createSubject: (cloud: FakeCloud) => Cont
   });
 
   test('a pull returns what was pushed, with the version of the push', async () => {
-    const version = await pushOwn();
+    const version = await pushOwnSnapshot();
 
-    expect(await pullAll()).toEqual([
+    expect(await pullSnapshots()).toEqual([
       { installationId: 'own', state: 'changed', version, records: RECORDS },
     ]);
   });
 
   test('each push has a new version', async () => {
-    expect(await pushOwn()).not.toBe(await pushOwn());
+    expect(await pushOwnSnapshot()).not.toBe(await pushOwnSnapshot());
   });
 
   test("a push leaves another installation's file alone", async () => {
     storeOtherFile('text');
-    await pushOwn();
+    await pushOwnSnapshot();
 
     expect(cloud.account[OTHER_FILE_NAME]).toEqual({ text: 'text', modifiedAt: 1 });
   });
 
   test('a merged version is not read', async () => {
-    const version = await pushOwn();
+    const version = await pushOwnSnapshot();
     const calls = recordCalls(cloud);
 
     const snapshots = await subject.store.pull([{ installationId: 'own', version }], timers);
@@ -82,80 +82,82 @@ export function testCloudStoreContract(createSubject: (cloud: FakeCloud) => Cont
 
   test('a version that could not be merged is read once', async () => {
     storeOtherFile('text');
-    await pullAll();
+    await pullSnapshots();
     const calls = recordCalls(cloud);
 
-    expect(await pullAll()).toMatchObject([{ state: 'invalid' }]);
+    expect(await pullSnapshots()).toMatchObject([{ state: 'invalid' }]);
     expect(calls).not.toContain('read');
   });
 
   test('other entries of the directory are ignored', async () => {
     cloud.account.Documents = { text: '', modifiedAt: 1 };
 
-    expect(await pullAll()).toEqual([]);
+    expect(await pullSnapshots()).toEqual([]);
   });
 
   test('a file is found after an empty first listing', async () => {
     storeOtherFile(validText);
     cloud.isListingLate = true;
-    expect(await pullAll()).toEqual([]);
+    expect(await pullSnapshots()).toEqual([]);
 
     cloud.isListingLate = false;
-    expect(await pullAll()).toMatchObject([{ records: RECORDS }]);
+    expect(await pullSnapshots()).toMatchObject([{ records: RECORDS }]);
   });
 
   test('a placeholder is reported as downloading until its file arrives', async () => {
     storeOtherFile(validText);
     cloud.downloadingNames.add(OTHER_FILE_NAME);
-    expect(await pullAll()).toMatchObject([{ installationId: 'other', state: 'downloading' }]);
+    expect(await pullSnapshots()).toMatchObject([
+      { installationId: 'other', state: 'downloading' },
+    ]);
 
     cloud.downloadingNames.clear();
-    expect(await pullAll()).toMatchObject([{ records: RECORDS }]);
+    expect(await pullSnapshots()).toMatchObject([{ records: RECORDS }]);
   });
 
   test('a read that never returns times out, and the other files are read', async () => {
     storeOtherFile(validText);
-    await pushOwn();
+    await pushOwnSnapshot();
     blockNextCall(cloud, 'read');
 
-    const pull = pullAll();
+    const pull = pullSnapshots();
     await jest.advanceTimersByTimeAsync(CLOUD_CALL_TIMEOUT_MS);
     expect(await pull).toMatchObject([{ state: 'downloading' }, { state: 'changed' }]);
   });
 
   test('a truncated file is invalid, and the other files are read', async () => {
     storeOtherFile(validText.slice(0, -10));
-    await pushOwn();
+    await pushOwnSnapshot();
 
-    expect(await pullAll()).toMatchObject([{ state: 'invalid' }, { state: 'changed' }]);
+    expect(await pullSnapshots()).toMatchObject([{ state: 'invalid' }, { state: 'changed' }]);
   });
 
   test('a read that failed is tried again', async () => {
     storeOtherFile(validText);
     failCalls(cloud, 'read');
-    expect(await pullAll()).toMatchObject([{ state: 'readFailed' }]);
+    expect(await pullSnapshots()).toMatchObject([{ state: 'readFailed' }]);
 
     cloud.beforeCall = () => undefined;
-    expect(await pullAll()).toMatchObject([{ state: 'changed' }]);
+    expect(await pullSnapshots()).toMatchObject([{ state: 'changed' }]);
   });
 
   test('a file over the size limit is not read', async () => {
     storeOtherFile(' '.repeat(MAX_SNAPSHOT_BYTES + 1));
     const calls = recordCalls(cloud);
 
-    expect(await pullAll()).toMatchObject([{ state: 'tooLarge' }]);
+    expect(await pullSnapshots()).toMatchObject([{ state: 'tooLarge' }]);
     expect(calls).not.toContain('read');
   });
 
   test('a synchronous throw becomes a rejection', async () => {
     subject.throwSynchronouslyOnListing();
 
-    await expect(pullAll()).rejects.toThrow('Synchronous failure');
+    await expect(pullSnapshots()).rejects.toThrow('Synchronous failure');
   });
 
   describe.each([
-    ['pull', pullAll],
-    ['push', pushOwn],
+    ['pull', pullSnapshots],
+    ['push', pushOwnSnapshot],
   ])('a %s', (_, callStore) => {
     test('rejects with SignedOutError when signed out', async () => {
       cloud.setState('signed-out');

@@ -15,7 +15,7 @@ import { listPendingWalks } from '@/lib/database/walk-repository';
 import { buildNewDog, DAILY_SCHEDULE, TWICE_DAILY_SCHEDULE, WEEKDAY_SCHEDULE } from '../builders';
 
 /** Returns a pseudo-random element of a non-empty list. */
-export type Choose = <Item>(items: readonly Item[]) => Item;
+export type ItemChooser = <Item>(items: readonly Item[]) => Item;
 
 const SCHEDULES = [EMPTY_SCHEDULE, WEEKDAY_SCHEDULE, DAILY_SCHEDULE, TWICE_DAILY_SCHEDULE];
 const AMOUNTS = [0, 750, 1500, 1700];
@@ -29,45 +29,45 @@ const SETTING_ENTRIES: SettingEntry[] = [
   { key: 'currency', value: 'EUR' },
 ];
 
-function addRandomDog(context: CommandContext, choose: Choose): Promise<Dog> {
-  const countFrom = addDays(context.today, -choose([0, 2, 6]));
-  return addDog(context, buildNewDog({ countFrom, schedule: choose(SCHEDULES) }));
+function addRandomDog(context: CommandContext, chooseItem: ItemChooser): Promise<Dog> {
+  const countFrom = addDays(context.today, -chooseItem([0, 2, 6]));
+  return addDog(context, buildNewDog({ countFrom, schedule: chooseItem(SCHEDULES) }));
 }
 
-async function chooseDog(context: CommandContext, choose: Choose): Promise<Dog> {
+async function chooseDog(context: CommandContext, chooseItem: ItemChooser): Promise<Dog> {
   const dogs = await listDogs(context.driver);
-  return dogs.length > 0 ? choose(dogs) : addRandomDog(context, choose);
+  return dogs.length > 0 ? chooseItem(dogs) : addRandomDog(context, chooseItem);
 }
 
-async function changeWalk(context: CommandContext, choose: Choose): Promise<void> {
-  const key = { dogId: (await chooseDog(context, choose)).id, slot: choose(SLOTS) };
+async function changeWalk(context: CommandContext, chooseItem: ItemChooser): Promise<void> {
+  const key = { dogId: (await chooseDog(context, chooseItem)).id, slot: chooseItem(SLOTS) };
   const patch = {
-    status: choose(WALK_STATUSES),
-    price: choose(AMOUNTS),
-    note: choose([null, 'late\n🐕']),
+    status: chooseItem(WALK_STATUSES),
+    price: chooseItem(AMOUNTS),
+    note: chooseItem([null, 'late\n🐕']),
   };
   await saveDay(context, {
-    date: addDays(context.today, -choose([0, 1])),
-    changes: [{ ...key, type: choose(['add', 'update', 'delete', 'delete'] as const), patch }],
+    date: addDays(context.today, -chooseItem([0, 1])),
+    changes: [{ ...key, type: chooseItem(['add', 'update', 'delete', 'delete'] as const), patch }],
   });
 }
 
 /** Each runs one of the app's commands with random input. A repeated entry is more likely. */
-export const OWNER_COMMANDS: Command<Choose, unknown>[] = [
+export const OWNER_COMMANDS: Command<ItemChooser, unknown>[] = [
   ...Array<typeof changeWalk>(8).fill(changeWalk),
   addRandomDog,
-  async (context, choose) => deleteDog(context, (await chooseDog(context, choose)).id),
-  async (context, choose) =>
+  async (context, chooseItem) => deleteDog(context, (await chooseDog(context, chooseItem)).id),
+  async (context, chooseItem) =>
     updateDog(context, {
-      dogId: (await chooseDog(context, choose)).id,
-      changes: { regularRate: choose(AMOUNTS), schedule: choose(SCHEDULES) },
+      dogId: (await chooseDog(context, chooseItem)).id,
+      changes: { regularRate: chooseItem(AMOUNTS), schedule: chooseItem(SCHEDULES) },
     }),
-  async (context, choose) =>
+  async (context, chooseItem) =>
     setWalkStatus(context, {
       walkIds: (await listPendingWalks(context.driver, context.today)).map(({ id }) => id),
       fromStatus: 'pending',
-      toStatus: choose(['confirmed', 'skipped'] as const),
+      toStatus: chooseItem(['confirmed', 'skipped'] as const),
     }),
-  (context, choose) => updateSetting(context, choose(SETTING_ENTRIES)),
+  (context, chooseItem) => updateSetting(context, chooseItem(SETTING_ENTRIES)),
   rewindGeneration,
 ];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { TODAY } from '../builders';
 import type { FakeCloudAccount } from '../fakes/fake-cloud';
-import { OWNER_COMMANDS, type Choose } from './simulation-actions';
+import { OWNER_COMMANDS, type ItemChooser } from './simulation-actions';
 import { listLosses, listOwnerEdits } from './simulation-invariants';
 import { blockNextCall, failCalls } from './sync-helpers';
 import { createTestPhone, waitForSync, type StoredRecords, type TestPhone } from './test-phone';
@@ -33,7 +33,7 @@ interface SimulationResult {
   stepLosses: string[];
 }
 
-function createChooser(seed: number): Choose {
+function createChooser(seed: number): ItemChooser {
   const numRuns = STEP_COUNT * MAX_CHOICES_PER_STEP;
   const numbers = fc.sample(fc.nat(), { seed, numRuns, unbiased: true });
   return <Item>(items: readonly Item[]) => items[(numbers.pop() as number) % items.length] as Item;
@@ -41,7 +41,7 @@ function createChooser(seed: number): Choose {
 
 /** Runs random commands and faults on one to three phones that share a cloud account. */
 export async function runSimulation(seed: number): Promise<SimulationResult> {
-  const choose = createChooser(seed);
+  const chooseItem = createChooser(seed);
   const account: FakeCloudAccount = {};
   const durableRecords: StoredRecords[] = [];
   const editContents = new Set<string>();
@@ -58,7 +58,7 @@ export async function runSimulation(seed: number): Promise<SimulationResult> {
     const device: Device = { phone: createTestPhone(account), skewMs: 0 };
     device.phone.services.generateId = () => `id-${String(++idCount).padStart(4, '0')}`;
     device.phone.databasePath = databasePath ?? device.phone.databasePath;
-    device.phone.cloud.isListingLate = choose([true, false, false]);
+    device.phone.cloud.isListingLate = chooseItem([true, false, false]);
     setClock(device);
     await device.phone.launch();
     return device;
@@ -67,16 +67,16 @@ export async function runSimulation(seed: number): Promise<SimulationResult> {
   async function replacePhone(device: Device): Promise<void> {
     await device.phone.close();
     if (device.savedRecords) durableRecords.push(device.savedRecords);
-    devices[devices.indexOf(device)] = await installApp(choose([undefined, device.backupPath]));
+    devices[devices.indexOf(device)] = await installApp(chooseItem([undefined, device.backupPath]));
   }
 
   async function runOwnerCommand({ phone }: Device): Promise<void> {
-    await phone.runCommand(choose(OWNER_COMMANDS), choose);
+    await phone.runCommand(chooseItem(OWNER_COMMANDS), chooseItem);
     for (const { content } of listOwnerEdits(await phone.readRecords())) editContents.add(content);
   }
 
   function truncateFile(): void {
-    const [name, file] = choose(Object.entries(account)) ?? [];
+    const [name, file] = chooseItem(Object.entries(account)) ?? [];
     if (!name || !file) return;
     const truncatedFile = { ...file, text: file.text.slice(0, file.text.length >> 1) };
     account[name] = truncatedFile;
@@ -86,12 +86,12 @@ export async function runSimulation(seed: number): Promise<SimulationResult> {
   }
 
   function injectFault({ phone: { cloud } }: Device): void {
-    const operation = choose(['list', 'stat', 'read', 'write'] as const);
-    choose([
-      () => cloud.setState(choose(['signed-out', 'slow', 'failing'] as const)),
+    const operation = chooseItem(['list', 'stat', 'read', 'write'] as const);
+    chooseItem([
+      () => cloud.setState(chooseItem(['signed-out', 'slow', 'failing'] as const)),
       () => cloud.setStale(true),
       () => (cloud.isListingLate = true),
-      () => cloud.downloadingNames.add(choose(Object.keys(account))),
+      () => cloud.downloadingNames.add(chooseItem(Object.keys(account))),
       () => failCalls(cloud, operation),
       () => faultRemovers.push(blockNextCall(cloud, operation)),
       truncateFile,
@@ -123,17 +123,17 @@ export async function runSimulation(seed: number): Promise<SimulationResult> {
     ({ phone }) => phone.setForeground(false),
     ({ phone }) => phone.launch(),
     (device) => (device.backupPath = device.phone.backUpDatabase()),
-    (device) => (device.skewMs = choose(CLOCK_SKEWS_MS)),
+    (device) => (device.skewMs = chooseItem(CLOCK_SKEWS_MS)),
     () => (now += MILLISECONDS_PER_DAY),
   ];
 
   const devices: Device[] = [];
-  const deviceCount = choose([1, 2, 3]);
+  const deviceCount = chooseItem([1, 2, 3]);
   while (devices.length < deviceCount) devices.push(await installApp());
 
   for (let step = 0; step < STEP_COUNT; step += 1) {
-    await choose(actions)(choose(devices));
-    const elapsedMs = choose([0, 0, 3_000, 20_000]);
+    await chooseItem(actions)(chooseItem(devices));
+    const elapsedMs = chooseItem([0, 0, 3_000, 20_000]);
     now += elapsedMs;
     devices.forEach(setClock);
     await jest.advanceTimersByTimeAsync(elapsedMs);

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRelativeDateFormatter } from '@/hooks/use-relative-date';
-import type { InvoiceComparison } from '@/lib/billing/invoice-check';
+import { isBilledAtRate, type InvoiceComparison } from '@/lib/billing/invoice-check';
 import type { DateRange } from '@/lib/billing/local-date';
 import type { Subtotal } from '@/lib/billing/period-totals';
+import { getRate, type WalkWithDog } from '@/lib/billing/walk';
 import { usePalette } from '@/theme/palette-context';
 import { DogDot } from '../dogs/DogDot';
 import { ActionButton } from '../ui/ActionButton';
@@ -31,6 +32,13 @@ export function InvoiceSuggestions({
   const { formatAmount } = useFormatters();
   const formatRelativeDate = useRelativeDateFormatter();
   const { candidateWalks, isExplainedByAllPending } = comparison;
+
+  function describeCandidate(walk: WalkWithDog): string {
+    const cause = isBilledAtRate(walk, comparison.difference)
+      ? t('invoice.usualRate', { amount: formatAmount(getRate(walk.dog, walk.slot)) })
+      : t(`invoice.status.${walk.status}`);
+    return [walk.slot === 2 && t('walk.slot.2'), cause, walk.note].filter(Boolean).join(' · ');
+  }
 
   if (candidateWalks.length === 0 && !isExplainedByAllPending) {
     return (
@@ -59,20 +67,18 @@ export function InvoiceSuggestions({
             onPress={() => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })}
           />
         )}
-        {candidateWalks.map(({ id, dog, date, slot, status, note, price }) => (
+        {candidateWalks.map((walk) => (
           <ListRow
-            key={id}
-            leading={<DogDot color={dog.color} />}
+            key={walk.id}
+            leading={<DogDot color={walk.dog.color} />}
             title={t('common.pair', {
-              first: dog.name,
-              second: formatRelativeDate(date, 'weekdayShort'),
+              first: walk.dog.name,
+              second: formatRelativeDate(walk.date, 'weekdayShort'),
             })}
             titleWeight="semibold"
-            detail={[slot === 2 && t('walk.slot.2'), t(`invoice.status.${status}`), note]
-              .filter(Boolean)
-              .join(' · ')}
-            value={formatAmount(price)}
-            onPress={() => navigation.navigate('DayEditor', { date })}
+            detail={describeCandidate(walk)}
+            value={formatAmount(walk.price)}
+            onPress={() => navigation.navigate('DayEditor', { date: walk.date })}
           />
         ))}
       </InsetCard>

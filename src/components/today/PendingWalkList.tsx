@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useIsTapCooldownActive } from '@/hooks/use-tap-cooldown';
 import type { WalkStatusChange } from '@/hooks/use-walk-status-change';
 import type { LocalDate } from '@/lib/billing/local-date';
 import { groupByDate, type WalkWithDog } from '@/lib/billing/walk';
@@ -41,6 +42,7 @@ export function PendingWalkList({
   onChangeStatus,
   onOpenDay,
 }: PendingWalkListProps): ReactElement {
+  const isAfterTap = useIsTapCooldownActive();
   const items = useMemo(() => buildListItems(walks), [walks]);
   return (
     <Animated.FlatList
@@ -48,7 +50,8 @@ export function PendingWalkList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       contentContainerStyle={styles.content}
-      itemLayoutAnimation={LAYOUT_ANIMATION}
+      // Rows also move when the list measures them during a scroll, which must not animate.
+      itemLayoutAnimation={isAfterTap ? LAYOUT_ANIMATION : undefined}
       skipEnteringExitingAnimations
       // On Android, clipping makes the last row blink during an exit animation.
       removeClippedSubviews={false}

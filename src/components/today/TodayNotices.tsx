@@ -7,17 +7,10 @@ import { formatList } from '@/lib/format/list-formatter';
 import { listDuplicateDogNames } from '@/lib/sync/duplicate-dogs';
 import { Notice } from '../ui/Notice';
 
-type TodayNoticesProps = Pick<
-  TodayViewModel,
-  'overview' | 'hasGenerationFailed' | 'acceptCurrentDate'
->;
+type TodayNoticesProps = Pick<TodayViewModel, 'overview' | 'hasGenerationFailed'>;
 
 /** The conditions that make the figures on Today unreliable, each with its way forward. */
-export function TodayNotices({
-  overview,
-  hasGenerationFailed,
-  acceptCurrentDate,
-}: TodayNoticesProps): ReactElement {
+export function TodayNotices({ overview, hasGenerationFailed }: TodayNoticesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
@@ -41,7 +34,10 @@ export function TodayNotices({
             today: formatDate(report.today, 'long', 'always'),
             lastDate: formatDate(futureGeneratedDate, 'long', 'always'),
           })}
-          action={{ label: t('today.wrongDate.accept'), onPress: acceptCurrentDate }}
+          action={{
+            label: t('today.wrongDate.accept'),
+            onPress: () => navigation.navigate('AcceptDate'),
+          }}
         />
       )}
       {duplicateNames.length > 0 && (

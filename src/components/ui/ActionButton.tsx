@@ -16,7 +16,7 @@ const TONES = {
   destructive: { fill: 'destructiveTint', text: 'destructive' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
-export interface ActionButtonProps {
+interface ActionButtonProps {
   label: string;
   onPress(): void;
   /** The spoken name, when it says more than `label`. It must start with `label`. */

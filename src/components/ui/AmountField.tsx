@@ -59,7 +59,7 @@ export function AmountField({
           isStruckThrough && styles.struckThrough,
         ]}
       >
-        {symbol}
+        {value.includes(symbol) ? '' : symbol}
       </AppText>
       <TextField
         {...fieldProps}

@@ -3,16 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import type { DialogContent } from '@/hooks/use-editor';
+import { useOverlayTapCooldown } from '@/hooks/use-tap-cooldown';
 import { usePalette } from '@/theme/palette-context';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from '@/theme/tokens';
-import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-
-export interface DialogContent {
-  title: string;
-  message: string;
-  actions: Pick<ActionButtonProps, 'label' | 'tone' | 'onPress'>[];
-}
 
 interface ConfirmationDialogProps extends DialogContent {
   onDismiss(): void;
@@ -30,6 +26,7 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
   const palette = usePalette();
   useAnnouncement(title);
+  useOverlayTapCooldown();
   return (
     <Animated.View
       role="alertdialog"

@@ -7,10 +7,12 @@ import {
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import type { DialogContent } from '@/hooks/use-editor';
 import { useSheetMotion } from '@/hooks/use-sheet-motion';
+import { useOverlayTapCooldown } from '@/hooks/use-tap-cooldown';
 import { usePalette } from '@/theme/palette-context';
 import { RADII, SPACING } from '@/theme/tokens';
-import { ConfirmationDialog, type DialogContent } from './ConfirmationDialog';
+import { ConfirmationDialog } from './ConfirmationDialog';
 import { Notice } from './Notice';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
@@ -43,6 +45,7 @@ export function Sheet({
   const { animatedStyle, panHandlers } = useSheetMotion(headerProps.onClose);
   // On Android, a toast from the screen below would cover the sheet's buttons.
   useEffect(() => Toast.hide(), []);
+  useOverlayTapCooldown();
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastProps } from '@/hooks/show-toast';
+import { startTapCooldown } from '@/hooks/use-tap-cooldown';
 import { usePalette } from '@/theme/palette-context';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -27,6 +28,7 @@ function ToastCard({
           cancelable={false}
           onPress={() => {
             hide();
+            startTapCooldown();
             action.onPress();
           }}
           style={styles.action}

@@ -51,3 +51,12 @@ test('a lower invoice is explained by confirmed walks of that price', () => {
 test('a difference that equals no price has no candidates', () => {
   expect(listCandidateDates(CONFIRMED_TOTAL + 1)).toEqual([]);
 });
+
+test('an invoice that ignores an override is explained by that walk', () => {
+  const overridden = attachDogs(
+    [buildTestWalk({ status: 'confirmed', price: 650, priceOverridden: true })],
+    [dog],
+  );
+
+  expect(compareInvoice(overridden, dog.regularRate).candidateWalks).toEqual(overridden);
+});

@@ -1,7 +1,7 @@
 import type { Dog } from './dog';
 import type { Amount } from './money';
 import { sumPrices, sumPricesByStatus, type Subtotal } from './period-totals';
-import type { WalkWithDog } from './walk';
+import { getRate, type WalkWithDog } from './walk';
 
 export interface InvoiceLine extends Subtotal {
   dog: Dog;
@@ -30,14 +30,22 @@ export function listInvoiceLines(dogs: Dog[], walks: WalkWithDog[]): InvoiceLine
   });
 }
 
+/** Returns whether billing `walk` at its dog's rate, and not its override, causes `difference`. */
+export function isBilledAtRate(walk: WalkWithDog, difference: Amount): boolean {
+  const isConfirmedOverride = walk.status === 'confirmed' && walk.priceOverridden;
+  return isConfirmedOverride && getRate(walk.dog, walk.slot) - walk.price === difference;
+}
+
+/** The walker may have billed a walk that is not confirmed, or left out one that is. */
+function isCandidate(walk: WalkWithDog, difference: Amount): boolean {
+  const differenceIfDisputed = walk.status === 'confirmed' ? -walk.price : walk.price;
+  return difference === differenceIfDisputed || isBilledAtRate(walk, difference);
+}
+
 export function compareInvoice(walks: WalkWithDog[], invoiceTotal: Amount): InvoiceComparison {
   const difference = invoiceTotal - sumPricesByStatus(walks, 'confirmed').amount;
   const pending = sumPricesByStatus(walks, 'pending');
-  // The walker may have billed a walk that is not confirmed, or left out one that is.
-  const candidateWalks = walks.filter(
-    (walk) =>
-      walk.price > 0 && difference === (walk.status === 'confirmed' ? -walk.price : walk.price),
-  );
+  const candidateWalks = walks.filter((walk) => difference !== 0 && isCandidate(walk, difference));
   return {
     difference,
     candidateWalks,

@@ -1,3 +1,4 @@
+import { getNextUpdatedAt } from './edit-timestamp';
 import type { Amount } from './money';
 import type { Walk, WalkStatus } from './walk';
 
@@ -6,11 +7,6 @@ export interface WalkPatch {
   status?: WalkStatus;
   price?: Amount;
   note?: string | null;
-}
-
-/** An edit's timestamp exceeds the previous one even when the clock has moved back. */
-export function getNextUpdatedAt(previousUpdatedAt: number | null, now: number): number {
-  return previousUpdatedAt === null ? now : Math.max(now, previousUpdatedAt + 1);
 }
 
 export function isWalkChangedBy(walk: Walk, patch: WalkPatch): boolean {

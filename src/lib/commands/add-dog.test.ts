@@ -8,62 +8,64 @@ import { addDog } from './add-dog';
 import { updateSetting } from './update-setting';
 
 test('walks before today are back-filled and the walk of today is scheduled', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog({ countFrom: '2027-01-05' }));
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog({ countFrom: '2027-01-05' }));
 
-  const origins = (await app.listAllWalks()).map((walk) => walk.origin);
+  const origins = (await testDatabase.listAllWalks()).map((walk) => walk.origin);
   expect(origins).toEqual([...Array(11).fill('backfill'), 'scheduled']);
 });
 
 test('a weekday dog added on a Saturday gets no walk that day', async () => {
-  const app = await openTestDatabase('2027-02-20');
-  await app.runCommand(addDog, buildNewDog({ countFrom: '2027-02-05' }));
+  const testDatabase = await openTestDatabase('2027-02-20');
+  await testDatabase.runCommand(addDog, buildNewDog({ countFrom: '2027-02-05' }));
 
-  expect(await app.listAllWalks()).toHaveLength(11);
+  expect(await testDatabase.listAllWalks()).toHaveLength(11);
 });
 
 test('a countFrom 120 days back with two walks daily creates 242 walks', async () => {
-  const app = await openTestDatabase();
+  const testDatabase = await openTestDatabase();
   const dog = buildNewDog({ countFrom: '2026-09-22', schedule: TWICE_DAILY_SCHEDULE });
-  await app.runCommand(addDog, dog);
+  await testDatabase.runCommand(addDog, dog);
 
-  expect(await app.listAllWalks()).toHaveLength(242);
+  expect(await testDatabase.listAllWalks()).toHaveLength(242);
 });
 
 test.each([
   ['2026-09-21', 'countFromTooEarly'],
   ['2027-01-21', 'countFromInFuture'],
 ])('a countFrom of %s is refused as %s', async (countFrom, code) => {
-  const app = await openTestDatabase();
+  const testDatabase = await openTestDatabase();
 
-  await expect(app.runCommand(addDog, buildNewDog({ countFrom }))).rejects.toMatchObject({ code });
+  await expect(testDatabase.runCommand(addDog, buildNewDog({ countFrom }))).rejects.toMatchObject({
+    code,
+  });
 });
 
 test('auto-confirm confirms only the walk of today', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(updateSetting, { key: 'autoConfirm', value: true });
-  await app.runCommand(addDog, buildNewDog({ countFrom: '2027-01-19' }));
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(updateSetting, { key: 'autoConfirm', value: true });
+  await testDatabase.runCommand(addDog, buildNewDog({ countFrom: '2027-01-19' }));
 
-  const statuses = (await app.listAllWalks()).map((walk) => walk.status);
+  const statuses = (await testDatabase.listAllWalks()).map((walk) => walk.status);
   expect(statuses).toEqual(['pending', 'confirmed']);
 });
 
 test('the first dog stores the default currency as unedited, and no other setting', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog());
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog());
 
-  expect(await app.database.read(listSettingRecords)).toMatchObject([
+  expect(await testDatabase.database.read(listSettingRecords)).toMatchObject([
     { key: 'currency', value: 'GBP', updatedAt: null },
   ]);
 });
 
 test('a currency that the owner chose is kept when a dog is added', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(updateSetting, { key: 'currency', value: 'EUR' });
-  await app.runCommand(addDog, buildNewDog());
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(updateSetting, { key: 'currency', value: 'EUR' });
+  await testDatabase.runCommand(addDog, buildNewDog());
 
-  expect(await app.database.read(listSettingRecords)).toMatchObject([
-    { value: 'EUR', updatedAt: app.clock.getTimestamp() },
+  expect(await testDatabase.database.read(listSettingRecords)).toMatchObject([
+    { value: 'EUR', updatedAt: testDatabase.clock.getTimestamp() },
   ]);
 });
 
@@ -74,13 +76,15 @@ test('the preview equals the walks that are stored', async () => {
       weekendModeArbitrary,
       fc.boolean(),
       async (dog, weekendMode, autoConfirm) => {
-        const app = await openTestDatabase();
-        await app.runCommand(updateSetting, { key: 'weekendMode', value: weekendMode });
-        await app.runCommand(updateSetting, { key: 'autoConfirm', value: autoConfirm });
-        await app.runCommand(addDog, dog);
+        const testDatabase = await openTestDatabase();
+        await testDatabase.runCommand(updateSetting, { key: 'weekendMode', value: weekendMode });
+        await testDatabase.runCommand(updateSetting, { key: 'autoConfirm', value: autoConfirm });
+        await testDatabase.runCommand(addDog, dog);
 
-        const settings = { ...app.defaultSettings, weekendMode, autoConfirm };
-        expect(await app.listAllWalks()).toMatchObject(planInitialWalks(dog, TODAY, settings));
+        const settings = { ...testDatabase.defaultSettings, weekendMode, autoConfirm };
+        expect(await testDatabase.listAllWalks()).toMatchObject(
+          planInitialWalks(dog, TODAY, settings),
+        );
       },
     ),
     { numRuns: 40 },

@@ -1,4 +1,4 @@
-import { getNextUpdatedAt } from '../billing/walk-edit';
+import { getNextUpdatedAt } from '../billing/edit-timestamp';
 import { upsertDogs } from '../database/dog-repository';
 import { deleteDogWalks } from '../database/walk-repository';
 import type { CommandContext } from './command';

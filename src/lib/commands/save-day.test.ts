@@ -7,22 +7,26 @@ import { saveDay, type WalkChange } from './save-day';
 
 const EMPTY_DATE = '2027-01-17';
 
-let app: TestDatabase;
+let testDatabase: TestDatabase;
 let dogId: string;
 
 beforeEach(async () => {
-  app = await openTestDatabase();
-  dogId = (await app.runCommand(addDog, buildNewDog({ schedule: TWICE_DAILY_SCHEDULE }))).id;
+  testDatabase = await openTestDatabase();
+  dogId = (await testDatabase.runCommand(addDog, buildNewDog({ schedule: TWICE_DAILY_SCHEDULE })))
+    .id;
 });
 
 /** Saves `changes` and returns the walks of `date`. */
 async function saveChanges(date: string, ...changes: Omit<WalkChange, 'dogId'>[]): Promise<Walk[]> {
-  await app.runCommand(saveDay, { date, changes: changes.map((change) => ({ ...change, dogId })) });
-  return (await app.listAllWalks()).filter((walk) => walk.date === date);
+  await testDatabase.runCommand(saveDay, {
+    date,
+    changes: changes.map((change) => ({ ...change, dogId })),
+  });
+  return (await testDatabase.listAllWalks()).filter((walk) => walk.date === date);
 }
 
 test('only the changed walk is written', async () => {
-  const [, secondWalk] = await app.listAllWalks();
+  const [, secondWalk] = await testDatabase.listAllWalks();
 
   const walks = await saveChanges(TODAY, { type: 'update', slot: 1, patch: { price: 750 } });
 
@@ -64,7 +68,7 @@ test('a walk added in a deleted slot revives the record with new values', async 
       price: 1500,
       priceOverridden: false,
       note: null,
-      updatedAt: app.clock.getTimestamp() + 2,
+      updatedAt: testDatabase.clock.getTimestamp() + 2,
     },
   ]);
 });
@@ -97,7 +101,7 @@ test('a future date is refused', async () => {
 });
 
 test('a walk of a deleted dog is refused', async () => {
-  await app.runCommand(deleteDog, dogId);
+  await testDatabase.runCommand(deleteDog, dogId);
 
   await expect(saveChanges(TODAY, { type: 'add', slot: 1 })).rejects.toMatchObject({
     code: 'dogDeleted',
@@ -105,7 +109,7 @@ test('a walk of a deleted dog is refused', async () => {
 });
 
 test('a change that fails rolls back the earlier changes', async () => {
-  const expectedWalks = await app.listAllWalks();
+  const expectedWalks = await testDatabase.listAllWalks();
 
   const saving = saveChanges(
     TODAY,
@@ -114,7 +118,7 @@ test('a change that fails rolls back the earlier changes', async () => {
   );
 
   await expect(saving).rejects.toThrow('CHECK constraint failed');
-  expect(await app.listAllWalks()).toEqual(expectedWalks);
+  expect(await testDatabase.listAllWalks()).toEqual(expectedWalks);
 });
 
 test('a note with SQL, quotes, a line break and emoji is stored as typed', async () => {

@@ -4,45 +4,45 @@ import type { WalkStatus } from '../billing/walk';
 import { addDog } from './add-dog';
 import { setWalkStatus } from './set-walk-status';
 
-let app: TestDatabase;
+let testDatabase: TestDatabase;
 
 beforeEach(async () => {
-  app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog());
+  testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog());
 });
 
 async function changeStatus(fromStatus: WalkStatus, toStatus: WalkStatus): Promise<string[]> {
-  const walkIds = (await app.listAllWalks()).map((walk) => walk.id);
-  return app.runCommand(setWalkStatus, { walkIds, fromStatus, toStatus });
+  const walkIds = (await testDatabase.listAllWalks()).map((walk) => walk.id);
+  return testDatabase.runCommand(setWalkStatus, { walkIds, fromStatus, toStatus });
 }
 
 test('confirming sets confirmedAt and updatedAt', async () => {
   await changeStatus('pending', 'confirmed');
 
-  const now = app.clock.getTimestamp();
-  expect(await app.listAllWalks()).toMatchObject([{ confirmedAt: now, updatedAt: now }]);
+  const now = testDatabase.clock.getTimestamp();
+  expect(await testDatabase.listAllWalks()).toMatchObject([{ confirmedAt: now, updatedAt: now }]);
 });
 
 test.each(['pending', 'skipped'] as const)('changing to %s clears confirmedAt', async (status) => {
   await changeStatus('pending', 'confirmed');
   await changeStatus('confirmed', status);
 
-  expect(await app.listAllWalks()).toMatchObject([{ status, confirmedAt: null }]);
+  expect(await testDatabase.listAllWalks()).toMatchObject([{ status, confirmedAt: null }]);
 });
 
 test('a walk that is no longer in fromStatus is left alone', async () => {
   await changeStatus('pending', 'skipped');
 
   expect(await changeStatus('pending', 'confirmed')).toEqual([]);
-  expect(await app.listAllWalks()).toMatchObject([{ status: 'skipped' }]);
+  expect(await testDatabase.listAllWalks()).toMatchObject([{ status: 'skipped' }]);
 });
 
 test('updatedAt increases when the clock has moved back', async () => {
-  const firstTimestamp = app.clock.getTimestamp();
+  const firstTimestamp = testDatabase.clock.getTimestamp();
   await changeStatus('pending', 'confirmed');
 
-  app.clock.setTime('2027-01-20T01:00Z');
+  testDatabase.clock.setTime('2027-01-20T01:00Z');
   await changeStatus('confirmed', 'pending');
 
-  expect(await app.listAllWalks()).toMatchObject([{ updatedAt: firstTimestamp + 1 }]);
+  expect(await testDatabase.listAllWalks()).toMatchObject([{ updatedAt: firstTimestamp + 1 }]);
 });

@@ -1,10 +1,10 @@
 import type { DogProfile } from '../billing/dog';
-import { getNextUpdatedAt } from '../billing/walk-edit';
+import { getNextUpdatedAt } from '../billing/edit-timestamp';
 import { upsertDogs } from '../database/dog-repository';
 import type { CommandContext } from './command';
 import { requireDog } from './require-dog';
 
-interface UpdateDogInput {
+interface ProfileUpdate {
   dogId: string;
   changes: Partial<DogProfile>;
 }
@@ -12,7 +12,7 @@ interface UpdateDogInput {
 /** Changes the dog's profile. Existing walks keep their dates and prices. */
 export async function updateDog(
   { driver, now }: CommandContext,
-  { dogId, changes }: UpdateDogInput,
+  { dogId, changes }: ProfileUpdate,
 ): Promise<void> {
   const dog = await requireDog(driver, dogId);
   const updatedAt = getNextUpdatedAt(dog.updatedAt, now);

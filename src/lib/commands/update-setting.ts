@@ -1,5 +1,5 @@
 import type { SettingEntry } from '../billing/settings';
-import { getNextUpdatedAt } from '../billing/walk-edit';
+import { getNextUpdatedAt } from '../billing/edit-timestamp';
 import { listSettingRecords, upsertSettings } from '../database/setting-repository';
 import type { CommandContext } from './command';
 

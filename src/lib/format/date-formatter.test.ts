@@ -18,3 +18,11 @@ test.each([
 ])('%s has a year only if that differs from the current year', (date, expectedText) => {
   expect(createDateFormatter(UK_REGION, TODAY).formatDate(date, 'long')).toBe(expectedText);
 });
+
+test('a range that spans years shows both by default', () => {
+  const { formatDateRange } = createDateFormatter(UK_REGION, TODAY);
+
+  expect(formatDateRange({ start: '2026-01-21', end: TODAY }, 'short')).toBe(
+    '21 Jan 2026 – 20 Jan 2027',
+  );
+});

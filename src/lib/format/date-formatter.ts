@@ -66,9 +66,9 @@ export function createDateFormatter(region: Region, today: LocalDate): DateForma
     formatDate,
     formatDateRange({ start, end }, style, yearDisplay = 'auto') {
       const spansYears = getYear(start) !== getYear(end);
-      const startYearDisplay = spansYears && yearDisplay === 'always' ? 'always' : 'never';
-      const startText = formatDate(start, style, startYearDisplay);
-      const endText = formatDate(end, style, yearDisplay);
+      const hasBothYears = spansYears && yearDisplay !== 'never';
+      const startText = formatDate(start, style, hasBothYears ? 'always' : 'never');
+      const endText = formatDate(end, style, hasBothYears ? 'always' : yearDisplay);
       const isSameMonth = start.slice(0, 7) === end.slice(0, 7);
       const isDayFirst = /^\d/.test(startText);
       return `${isSameMonth && isDayFirst ? getDayOfMonth(start) : startText} – ${endText}`;

@@ -11,14 +11,14 @@ import {
 const dog = buildTestDog();
 const walk = buildTestWalk();
 
-function resolveOver(draft: DayDraft, walks: Walk[], dogs = [dog]): ResolvedDraft {
+function resolveDraftOverWalks(draft: DayDraft, walks: Walk[], dogs = [dog]): ResolvedDraft {
   return resolveDraft(draft, { dogs, walks, currency: 'GBP' });
 }
 
 test('fields that equal the stored walk are no change', () => {
   const draft = editDraftWalk([], walk, { status: 'pending', priceText: '£15', noteText: '  ' });
 
-  expect(resolveOver(draft, [walk]).changes).toEqual([]);
+  expect(resolveDraftOverWalks(draft, [walk]).changes).toEqual([]);
 });
 
 test.each([
@@ -27,13 +27,13 @@ test.each([
 ])('a note of %i emoji has hasErrors %s', (length, hasErrors) => {
   const draft = editDraftWalk([], walk, { noteText: '🐕'.repeat(length) });
 
-  expect(resolveOver(draft, [walk]).hasErrors).toBe(hasErrors);
+  expect(resolveDraftOverWalks(draft, [walk]).hasErrors).toBe(hasErrors);
 });
 
 test('a change holds only the edited field when a merge changed another', () => {
   const draft = editDraftWalk([], walk, { noteText: 'Muddy' });
 
-  const { changes } = resolveOver(draft, [{ ...walk, price: 900 }]);
+  const { changes } = resolveDraftOverWalks(draft, [{ ...walk, price: 900 }]);
 
   expect(changes.map(({ patch }) => patch)).toEqual([{ note: 'Muddy' }]);
 });
@@ -41,13 +41,13 @@ test('a change holds only the edited field when a merge changed another', () => 
 test('an edited walk stays in the rows when a merge deleted it', () => {
   const draft = editDraftWalk([], walk, { noteText: 'Muddy' });
 
-  expect(resolveOver(draft, []).rows).toMatchObject([{ patch: { note: 'Muddy' } }]);
+  expect(resolveDraftOverWalks(draft, []).rows).toMatchObject([{ patch: { note: 'Muddy' } }]);
 });
 
 test('an added walk confirms the walk that a merge put in its slot', () => {
   const draft = addDraftWalk([], dog, 1);
 
-  expect(resolveOver(draft, [walk]).changes).toEqual([
+  expect(resolveDraftOverWalks(draft, [walk]).changes).toEqual([
     { type: 'update', dogId: dog.id, slot: 1, patch: { status: 'confirmed' } },
   ]);
 });
@@ -55,5 +55,8 @@ test('an added walk confirms the walk that a merge put in its slot', () => {
 test('an edit is reported as orphaned when a merge deleted its dog', () => {
   const draft = editDraftWalk([], walk, { noteText: 'Muddy' });
 
-  expect(resolveOver(draft, [], [])).toMatchObject({ hasOrphanedEdits: true, changes: [] });
+  expect(resolveDraftOverWalks(draft, [], [])).toMatchObject({
+    hasOrphanedEdits: true,
+    changes: [],
+  });
 });

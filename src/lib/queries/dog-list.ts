@@ -9,6 +9,9 @@ export function getDogList({ driver }: QueryContext): Promise<Dog[]> {
 }
 
 /** Returns what deleting a dog would remove: its walk count and its confirmed amount. */
-export function getDogHistory({ driver, today }: QueryContext, dogId: string): Promise<Subtotal> {
+export function getDogWalkSubtotal(
+  { driver, today }: QueryContext,
+  dogId: string,
+): Promise<Subtotal> {
   return summarizeDogWalks(driver, dogId, today);
 }

@@ -15,15 +15,15 @@ test('the projection equals the final total when nothing changes', async () => {
       periodStartDayArbitrary,
       fc.nat(2),
       async (dogs, weekendMode, startDay, periodOffset) => {
-        const app = await openTestDatabase();
-        await app.runCommand(updateSetting, { key: 'weekendMode', value: weekendMode });
-        for (const dog of dogs) await app.runCommand(addDog, dog);
+        const testDatabase = await openTestDatabase();
+        await testDatabase.runCommand(updateSetting, { key: 'weekendMode', value: weekendMode });
+        for (const dog of dogs) await testDatabase.runCommand(addDog, dog);
         const period = getBillingPeriod(TODAY, startDay, periodOffset);
-        const { projected } = (await app.runQuery(getPeriodReport, period)).grandTotals;
+        const { projected } = (await testDatabase.runQuery(getPeriodReport, period)).grandTotals;
 
-        await app.generateAt(period.end);
+        await testDatabase.generateAt(period.end);
 
-        expect((await app.runQuery(getPeriodReport, period)).grandTotals.pending).toEqual(
+        expect((await testDatabase.runQuery(getPeriodReport, period)).grandTotals.pending).toEqual(
           projected,
         );
       },
@@ -33,19 +33,19 @@ test('the projection equals the final total when nothing changes', async () => {
 });
 
 test('a past period has no future component', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog({ countFrom: '2026-12-28' }));
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog({ countFrom: '2026-12-28' }));
 
-  const report = await app.runQuery(getPeriodReport, getBillingPeriod(TODAY, 1, -1));
+  const report = await testDatabase.runQuery(getPeriodReport, getBillingPeriod(TODAY, 1, -1));
 
   expect(report.grandTotals.projected).toEqual({ count: 4, amount: 6000 });
 });
 
 test('a future period is projected from its own start', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog());
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog());
 
-  const report = await app.runQuery(getPeriodReport, getBillingPeriod(TODAY, 1, 1));
+  const report = await testDatabase.runQuery(getPeriodReport, getBillingPeriod(TODAY, 1, 1));
 
   expect(report.grandTotals.projected).toEqual({ count: 20, amount: 30000 });
 });

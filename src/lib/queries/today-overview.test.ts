@@ -7,10 +7,10 @@ import { updateSetting } from '../commands/update-setting';
 import { getTodayOverview } from './today-overview';
 
 test('earlierPending counts the pending walks before the current period', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog({ countFrom: '2026-12-30' }));
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog({ countFrom: '2026-12-30' }));
 
-  expect((await app.runQuery(getTodayOverview, undefined)).earlierPending).toEqual({
+  expect((await testDatabase.runQuery(getTodayOverview, undefined)).earlierPending).toEqual({
     count: 2,
     amount: 3000,
   });
@@ -20,29 +20,31 @@ test.each([
   ['2027-02-07', 12000],
   ['2027-02-08', undefined],
 ])('on %s the amount of the previous period is %s', async (date, expectedAmount) => {
-  const app = await openTestDatabase();
-  await app.runCommand(updateSetting, { key: 'autoConfirm', value: true });
-  await app.runCommand(addDog, buildNewDog());
-  await app.generateAt(date);
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(updateSetting, { key: 'autoConfirm', value: true });
+  await testDatabase.runCommand(addDog, buildNewDog());
+  await testDatabase.generateAt(date);
 
-  const { previousReport } = await app.runQuery(getTodayOverview, undefined);
+  const { previousReport } = await testDatabase.runQuery(getTodayOverview, undefined);
 
   expect(previousReport?.grandTotals.confirmed.amount).toBe(expectedAmount);
 });
 
 test('the next walk of a weekly dog is seven days ahead', async () => {
-  const app = await openTestDatabase();
-  await app.runCommand(addDog, buildNewDog({ schedule: { ...EMPTY_SCHEDULE, wed: 1 } }));
+  const testDatabase = await openTestDatabase();
+  await testDatabase.runCommand(addDog, buildNewDog({ schedule: { ...EMPTY_SCHEDULE, wed: 1 } }));
 
-  expect((await app.runQuery(getTodayOverview, undefined)).nextWalkDay?.date).toBe('2027-01-27');
+  expect((await testDatabase.runQuery(getTodayOverview, undefined)).nextWalkDay?.date).toBe(
+    '2027-01-27',
+  );
 });
 
 test('each query of walks searches an index by date', async () => {
   const statements: string[] = [];
   const driver = openNodeSqlDriver(':memory:', (sql) => statements.push(sql));
-  const app = await openTestDatabase(TODAY, driver);
+  const testDatabase = await openTestDatabase(TODAY, driver);
   statements.length = 0;
-  await app.runQuery(getTodayOverview, undefined);
+  await testDatabase.runQuery(getTodayOverview, undefined);
 
   const firstSteps: unknown[] = [];
   for (const sql of statements.filter((statement) => statement.includes('FROM walks'))) {
