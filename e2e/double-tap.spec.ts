@@ -39,11 +39,13 @@ test('a double tap on Undo does not reach the row under the toast', async ({ pag
 });
 
 test('a double tap on "Confirm all" does not answer its dialog', async ({ page }) => {
-  await page.goto('/?scenario=demo&now=2027-02-06T10:00');
+  // At this size, a button of the dialog appears under the row that opens it.
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.goto('/?scenario=demo');
 
-  await doubleTapButton(page, /^Confirm all 34/);
+  await doubleTapButton(page, /^Confirm all 5/);
 
-  await expect(page.getByText('Confirm all 34 walks?')).toBeVisible();
+  await expect(page.getByText('Confirm all 5 walks?')).toBeVisible();
 });
 
 test('a double tap on Save does not reach the button under the editor', async ({ page }) => {
