@@ -14,7 +14,7 @@ import {
 } from '../database/sync-repository';
 import { deleteWalksById, upsertWalks } from '../database/walk-repository';
 import type { ChangedSnapshot } from './cloud-store';
-import { planMerge, type MergePlan, type RecordArrival } from './plan-merge';
+import { isPlanEmpty, planMerge, type MergePlan, type RecordArrival } from './plan-merge';
 import { readRecords } from './read-records';
 import { splitIntoPages } from './record-set';
 import type { TimerScope } from './timer-scope';
@@ -25,7 +25,7 @@ export type MergeOutcome = CommandOutcome<RecordArrival | null>;
 async function writePlan(driver: SqlDriver, plan: MergePlan): Promise<void> {
   const { dogs, walks, settings, rewinds, deletedWalkIds } = plan;
   // An unchanged revision causes no push, so two phones that agree stop rewriting their snapshots.
-  if ([dogs, walks, settings, rewinds, deletedWalkIds].every((rows) => rows.length === 0)) return;
+  if (isPlanEmpty(plan)) return;
 
   await upsertDogs(driver, dogs);
   await upsertSettings(driver, settings);

@@ -18,6 +18,16 @@ export interface MergePlan extends RecordSet {
   arrival: RecordArrival;
 }
 
+export function isPlanEmpty({
+  dogs,
+  walks,
+  settings,
+  rewinds,
+  deletedWalkIds,
+}: MergePlan): boolean {
+  return [dogs, walks, settings, rewinds, deletedWalkIds].every((rows) => rows.length === 0);
+}
+
 interface Revisable {
   updatedAt: number | null;
   deletedAt: number | null;

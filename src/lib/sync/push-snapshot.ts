@@ -5,6 +5,7 @@ import {
   type SyncState,
 } from '../database/sync-repository';
 import type { PulledSnapshot } from './cloud-store';
+import { isPlanEmpty, planMerge } from './plan-merge';
 import type { PullResult } from './pull-snapshots';
 import { isDatabaseEmpty, readRecords } from './read-records';
 import type { SyncEnvironment } from './sync-environment';
@@ -54,11 +55,24 @@ async function writeSnapshot(
   return pushedAt;
 }
 
-/** A snapshot that iOS has evicted from the phone is still in the cloud, with no known version. */
-function isSnapshotCurrent(snapshot: PulledSnapshot, state: SyncState): boolean {
+/** Returns whether the file needs no write, and records its version if only that has changed. */
+async function verifySnapshot(
+  { database, timers }: SyncEnvironment,
+  snapshot: PulledSnapshot,
+  state: SyncState,
+): Promise<boolean> {
+  if (state.pushedRevision !== state.revision) return false;
+  // A snapshot that iOS has evicted from the phone is still in the cloud, with no known version.
   const isEvicted = snapshot.state === 'downloading' && snapshot.version === null;
-  const hasPushedVersion = isEvicted || snapshot.version === state.pushedVersion;
-  return hasPushedVersion && state.pushedRevision === state.revision;
+  if (isEvicted || snapshot.version === state.pushedVersion) return true;
+  if (snapshot.state !== 'changed') return false;
+
+  // iCloud may change a file's modification time after its upload. Another write would repeat that
+  // at every poll, so the content decides: the file is current if the database adds nothing to it.
+  const { records } = await readRecords(database, timers);
+  if (!isPlanEmpty(await planMerge(snapshot.records, [records], timers))) return false;
+  await database.transact((driver) => updateSyncState(driver, { pushedVersion: snapshot.version }));
+  return true;
 }
 
 /**
@@ -74,7 +88,7 @@ export async function pushSnapshot(
   if (await environment.database.read(isDatabaseEmpty)) return { type: 'nothingToSave' };
   const state = await environment.database.read(readSyncState);
   const own = await findOwnSnapshot(environment, state, snapshots);
-  if (own && state.pushedAt !== null && isSnapshotCurrent(own, state)) {
+  if (own && state.pushedAt !== null && (await verifySnapshot(environment, own, state))) {
     return { type: 'saved', savedAt: state.pushedAt };
   }
   if (isMergeDeferred && (own?.state === 'downloading' || own?.state === 'changed')) {
