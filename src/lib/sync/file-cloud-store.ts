@@ -78,7 +78,7 @@ export function createFileCloudStore(files: CloudFiles): SnapshotStore {
       const names = await timers.applyTimeout(files.listFiles(), CLOUD_CALL_TIMEOUT_MS);
       const installationIds = names.flatMap((name) => FILE_NAME_PATTERN.exec(name)?.[1] ?? []);
       const snapshots: PulledSnapshot[] = [];
-      // Files are decoded one at a time, so only one page is processed between two yields.
+      // Files are decoded one at a time, so that two decoders never run between the same two yields.
       for (const installationId of installationIds) {
         const merged = mergedSnapshots.find((item) => item.installationId === installationId);
         snapshots.push(await pullSnapshot(installationId, merged?.version, timers));

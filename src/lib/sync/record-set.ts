@@ -22,7 +22,7 @@ export interface RecordSet {
   rewinds: Rewind[];
 }
 
-/** The number of walks that sync processes before it yields to the event loop. */
+/** The number of walks that sync processes between two calls of `yieldToEventLoop`. */
 export const WALK_PAGE_SIZE = 500;
 
 export function formatWalkKey({ dogId, date, slot }: WalkKey): string {
