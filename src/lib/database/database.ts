@@ -2,6 +2,10 @@ import { Mutex } from 'async-mutex';
 import { MIGRATIONS } from './migrations';
 import type { SqlDriver } from './sql-driver';
 
+// Walk ids are hashes, so a large write touches every page of their index. With SQLite's default of
+// 2,000 KiB, a ten-year restore writes and reads those pages repeatedly.
+const MAX_CACHE_KIB = 16_000;
+
 type DatabaseTask<Result> = (driver: SqlDriver) => Promise<Result>;
 
 /**
@@ -53,7 +57,7 @@ async function migrateSchema(driver: SqlDriver): Promise<void> {
 /** Migrates the schema and takes ownership of `driver`, which it closes on failure. */
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   try {
-    await driver.execAsync('PRAGMA foreign_keys = ON');
+    await driver.execAsync(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${MAX_CACHE_KIB}`);
     await migrateSchema(driver);
   } catch (error) {
     await driver.closeAsync();
