@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/find-chromium';
 
-const PORT = 8093;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8093);
 
 export default defineConfig({
   fullyParallel: true,
@@ -23,6 +23,13 @@ export default defineConfig({
       testDir: 'e2e',
       testMatch: 'screenshots.ts',
       use: { deviceScaleFactor: 2 },
+    },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      testMatch: '*.benchmark.ts',
+      workers: 1,
+      timeout: 0,
     },
   ],
 });

@@ -1,10 +1,12 @@
 import { captureRef } from 'react-native-view-shot';
 import { PAGE_MARGIN_POINTS, type FileExporter } from '@/lib/export/file-exporter';
+import { MARKS } from '../marks';
 
 /** Downloads each export. A browser cannot write a PDF, so it gets the HTML that a phone prints. */
 export function createPreviewExporter(isFailing: boolean): FileExporter {
   async function downloadFile(fileName: string, content: Blob): Promise<void> {
     if (isFailing) throw new Error(`Writing ${fileName} failed because export=failing is set`);
+    performance.mark(MARKS.fileShared);
     const link = document.createElement('a');
     link.href = URL.createObjectURL(content);
     link.download = fileName;
