@@ -10,7 +10,7 @@ export const WALK_STATUSES = ['pending', 'confirmed', 'skipped'] as const;
 export type WalkStatus = (typeof WALK_STATUSES)[number];
 
 export const WALK_ORIGINS = ['scheduled', 'backfill', 'manual'] as const;
-export type WalkOrigin = (typeof WALK_ORIGINS)[number];
+type WalkOrigin = (typeof WALK_ORIGINS)[number];
 
 /** The three fields that identify a walk on every phone. */
 export interface WalkKey {
