@@ -1,7 +1,7 @@
-import type { Dog } from '@/lib/billing/dog';
+import { EMPTY_SCHEDULE, type Dog } from '@/lib/billing/dog';
 import { rewindGeneration } from '@/lib/commands/rewind-generation';
 import { updateDog } from '@/lib/commands/update-dog';
-import { TODAY } from '../builders';
+import { DAILY_SCHEDULE, TODAY } from '../builders';
 import type { FakeCloudAccount } from '../fakes/fake-cloud';
 import { createSavedHousehold, setFirstWalkStatus } from './sync-helpers';
 import { launchTestPhone, setUpTestPhones, waitForSync, type TestPhone } from './test-phone';
@@ -73,4 +73,17 @@ test('a rewind keeps the walks that an offline phone generated with a correct cl
   await otherPhone.sync();
   const { walks } = await otherPhone.readRecords();
   expect(walks.map(({ price }) => price)).toEqual([1500, 1500, 1500]);
+});
+
+test('a rewind does not apply a later schedule to the past days of an offline phone', async () => {
+  await otherPhone.runCommand(updateDog, { dogId: dog.id, changes: { schedule: EMPTY_SCHEDULE } });
+  otherPhone.cloud.setState('failing');
+  await generateAheadAndRewind();
+  otherPhone.clock.setTime('2027-01-30');
+  await otherPhone.runCommand(updateDog, { dogId: dog.id, changes: { schedule: DAILY_SCHEDULE } });
+
+  otherPhone.cloud.setState('available');
+  await otherPhone.sync();
+
+  expect((await otherPhone.readRecords()).walks).toMatchObject([{ date: TODAY }]);
 });

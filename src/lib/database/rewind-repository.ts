@@ -1,5 +1,5 @@
 import type { LocalDate } from '../billing/local-date';
-import type { Rewind } from '../sync/record-set';
+import type { Rewind } from '../billing/rewind';
 import type { SqlDriver } from './sql-driver';
 import { buildSelectList, insertRows, type Table } from './table';
 

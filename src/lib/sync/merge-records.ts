@@ -1,13 +1,8 @@
 import type { Dog } from '../billing/dog';
 import { getEarlierDate, getLaterDate, WEEKDAYS } from '../billing/local-date';
+import type { Rewind } from '../billing/rewind';
 import type { SettingRecord } from '../billing/settings';
-import {
-  formatRewindKey,
-  formatWalkKey,
-  type RecordSet,
-  type Rewind,
-  type WalkRecord,
-} from './record-set';
+import { formatRewindKey, formatWalkKey, type RecordSet, type WalkRecord } from './record-set';
 
 interface Timestamps {
   createdAt: number;
@@ -53,7 +48,7 @@ function listWalkContent(walk: WalkRecord): Content {
   return [deletedAt, origin, price, priceOverridden, status, note, confirmedAt, createdAt];
 }
 
-function selectDog(first: Dog, second: Dog): Dog {
+function selectWinningDog(first: Dog, second: Dog): Dog {
   if ((first.deletedAt === null) === (second.deletedAt === null)) {
     return selectWinner(first, second, listDogContent);
   }
@@ -61,7 +56,7 @@ function selectDog(first: Dog, second: Dog): Dog {
 }
 
 function mergeDogs(first: Dog, second: Dog): Dog {
-  const dog = selectDog(first, second);
+  const dog = selectWinningDog(first, second);
   const lastGeneratedDate = getLaterDate(first.lastGeneratedDate, second.lastGeneratedDate);
   return lastGeneratedDate === dog.lastGeneratedDate ? dog : { ...dog, lastGeneratedDate };
 }

@@ -1,3 +1,5 @@
+import { getLocalDate } from '../billing/local-date';
+import { getWalkId } from '../billing/walk';
 import {
   generateInTransaction,
   type CommandEnvironment,
@@ -14,6 +16,7 @@ import {
 } from '../database/sync-repository';
 import { deleteWalksById, upsertWalks } from '../database/walk-repository';
 import type { ChangedSnapshot } from './cloud-store';
+import { keepGeneratedDays } from './keep-generated-days';
 import { isPlanEmpty, planMerge, type MergePlan, type RecordArrival } from './plan-merge';
 import { readRecords } from './read-records';
 import { splitIntoPages } from './record-set';
@@ -23,14 +26,16 @@ import type { TimerScope } from './timer-scope';
 export type MergeOutcome = CommandOutcome<RecordArrival | null>;
 
 async function writePlan(driver: SqlDriver, plan: MergePlan): Promise<void> {
-  const { dogs, walks, settings, rewinds, deletedWalkIds } = plan;
+  const { dogs, walks, settings, rewinds, deletedWalks } = plan;
   // An unchanged revision causes no push, so two phones that agree stop rewriting their snapshots.
   if (isPlanEmpty(plan)) return;
 
   await upsertDogs(driver, dogs);
   await upsertSettings(driver, settings);
   await insertMissingRewinds(driver, rewinds);
-  for (const page of splitIntoPages(deletedWalkIds)) await deleteWalksById(driver, page);
+  for (const page of splitIntoPages(deletedWalks)) {
+    await deleteWalksById(driver, page.map(getWalkId));
+  }
   for (const page of splitIntoPages(walks)) await upsertWalks(driver, page);
   await incrementRevision(driver);
 }
@@ -51,7 +56,8 @@ export async function mergeSnapshots(
     const plan = await planMerge(records, recordSets, timers);
     const outcome = await environment.database.transact(async (driver) => {
       if ((await readSyncState(driver)).revision !== revision) return null;
-      await writePlan(driver, plan);
+      const today = getLocalDate(environment.clock.getTimestamp(), environment.clock.timeZone);
+      await writePlan(driver, keepGeneratedDays(plan, records.dogs, today));
       await upsertMergedSnapshots(driver, snapshots);
       return generateInTransaction(environment, driver);
     });

@@ -17,7 +17,7 @@ test('applying the plan gives the walks of one whole merge', async () => {
     fc.asyncProperty(recordSetArbitrary, fc.array(recordSetArbitrary), async (local, snapshots) => {
       const plan = await planMerge(local, snapshots, timers);
       const walksById = indexById([...local.walks, ...plan.walks]);
-      for (const id of plan.deletedWalkIds) walksById.delete(id);
+      for (const walk of plan.deletedWalks) walksById.delete(getWalkId(walk));
 
       expect(walksById).toEqual(indexById(snapshots.reduce(mergeRecords, local).walks));
     }),
@@ -34,7 +34,7 @@ test('a snapshot that was already merged plans no write', async () => {
         walks: [],
         settings: [],
         rewinds: [],
-        deletedWalkIds: [],
+        deletedWalks: [],
       });
     }),
     { numRuns: 500 },

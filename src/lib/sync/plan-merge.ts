@@ -14,18 +14,12 @@ export interface RecordArrival {
 /** The writes that turn the local records into the merged ones. */
 export interface MergePlan extends RecordSet {
   walks: Walk[];
-  deletedWalkIds: string[];
+  deletedWalks: WalkRecord[];
   arrival: RecordArrival;
 }
 
-export function isPlanEmpty({
-  dogs,
-  walks,
-  settings,
-  rewinds,
-  deletedWalkIds,
-}: MergePlan): boolean {
-  return [dogs, walks, settings, rewinds, deletedWalkIds].every((rows) => rows.length === 0);
+export function isPlanEmpty({ dogs, walks, settings, rewinds, deletedWalks }: MergePlan): boolean {
+  return [dogs, walks, settings, rewinds, deletedWalks].every((rows) => rows.length === 0);
 }
 
 interface Revisable {
@@ -62,7 +56,7 @@ function planRecordsWithoutWalks(local: RecordSet, snapshots: RecordSet[]): Merg
     const localDog = local.dogs.find(({ id }) => id === dog.id);
     countArrival(arrival, 'addedDogCount', localDog, dog);
   }
-  return { dogs, walks: [], settings, rewinds, deletedWalkIds: [], arrival };
+  return { dogs, walks: [], settings, rewinds, deletedWalks: [], arrival };
 }
 
 function omitWalks(records: RecordSet): RecordSet {
@@ -79,7 +73,7 @@ function planWalks(plan: MergePlan, localWalks: WalkRecord[], mergedWalks: WalkR
     plan.walks.push({ ...walk, id: getWalkId(walk) });
     countArrival(plan.arrival, 'addedWalkCount', localWalk, walk);
   }
-  for (const walk of unmatchedWalks.values()) plan.deletedWalkIds.push(getWalkId(walk));
+  plan.deletedWalks.push(...unmatchedWalks.values());
 }
 
 /** Returns, for each month, a copy of `recordSets` that has only the walks of that month. */

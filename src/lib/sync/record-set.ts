@@ -1,18 +1,10 @@
 import type { Dog } from '../billing/dog';
-import type { LocalDate } from '../billing/local-date';
+import type { Rewind } from '../billing/rewind';
 import type { SettingRecord } from '../billing/settings';
 import type { Walk, WalkKey } from '../billing/walk';
 
 /** A walk's id is a hash of its key. Sync omits it, and hashes only the walks that it stores. */
 export type WalkRecord = Omit<Walk, 'id'>;
-
-/** Records that the owner undid a dog's generation after `date`, because the clock was ahead. */
-export interface Rewind {
-  dogId: string;
-  date: LocalDate;
-  /** The earliest `createdAt` among the walks that were discarded. */
-  generatedSince: number;
-}
 
 /** Every record of one installation, tombstones included. */
 export interface RecordSet {
