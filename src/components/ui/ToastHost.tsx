@@ -18,7 +18,14 @@ function ToastCard({
 }: ToastConfigParams<ToastProps>): ReactElement {
   const palette = usePalette();
   return (
-    <View role="status" style={[styles.card, { backgroundColor: palette.toast }]}>
+    <View
+      role="status"
+      style={[
+        styles.card,
+        !action && styles.transparentToTouch,
+        { backgroundColor: palette.toast },
+      ]}
+    >
       <AppText variant="secondary" color="summaryText" style={styles.message}>
         {text1}
       </AppText>
@@ -74,6 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
+  transparentToTouch: { pointerEvents: 'none' },
   message: { flex: 1, padding: SPACING.lg },
   action: { paddingHorizontal: SPACING.lg },
 });

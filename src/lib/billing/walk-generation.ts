@@ -1,4 +1,4 @@
-import type { Dog, NewDog } from './dog';
+import type { Dog, NewDog, Schedule } from './dog';
 import {
   addDays,
   getLaterDate,
@@ -7,6 +7,7 @@ import {
   listDates,
   type DateRange,
   type LocalDate,
+  type Weekday,
 } from './local-date';
 import type { Amount } from './money';
 import type { Settings, WeekendMode } from './settings';
@@ -20,6 +21,14 @@ export interface ScheduledWalk {
   price: Amount;
 }
 
+export function getDailyWalkCount(
+  schedule: Schedule,
+  weekday: Weekday,
+  weekendMode: WeekendMode,
+): number {
+  return isWeekend(weekday) && weekendMode !== 'include' ? 0 : schedule[weekday];
+}
+
 /** The single source of the schedule rules for generation, the back-fill preview and projection. */
 export function listScheduledWalks(
   dog: ScheduledDog,
@@ -28,8 +37,7 @@ export function listScheduledWalks(
 ): ScheduledWalk[] {
   const dates = listDates({ start: getLaterDate(range.start, dog.countFrom), end: range.end });
   return dates.flatMap((date) => {
-    const weekday = getWeekday(date);
-    const walkCount = isWeekend(weekday) && weekendMode !== 'include' ? 0 : dog.schedule[weekday];
+    const walkCount = getDailyWalkCount(dog.schedule, getWeekday(date), weekendMode);
     return SLOTS.slice(0, walkCount).map((slot) => ({ date, slot, price: getRate(dog, slot) }));
   });
 }

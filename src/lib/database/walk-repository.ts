@@ -82,16 +82,12 @@ export function listWalkRecordPage(
   );
 }
 
-/** Returns the number of a dog's walks up to `today`, and the amount of the confirmed ones. */
-export async function summarizeDogWalks(
-  driver: SqlDriver,
-  dogId: string,
-  today: LocalDate,
-): Promise<Subtotal> {
+/** Returns the number of a dog's walks, of any date, and the amount of the confirmed ones. */
+export async function summarizeDogWalks(driver: SqlDriver, dogId: string): Promise<Subtotal> {
   const [summary] = await driver.getAllAsync<Subtotal>(
     `SELECT count(*) AS count, coalesce(sum(price) FILTER (WHERE status = 'confirmed'), 0) AS amount
-     FROM walks WHERE dog_id = ? AND date <= ? AND deleted_at IS NULL`,
-    [dogId, today],
+     FROM walks WHERE dog_id = ? AND deleted_at IS NULL`,
+    [dogId],
   );
   return summary ?? { count: 0, amount: 0 };
 }

@@ -1,14 +1,15 @@
 import type { TFunction } from 'i18next';
 import type { Schedule } from '../billing/dog';
-import { isWeekend, WEEKDAYS } from '../billing/local-date';
+import { WEEKDAYS } from '../billing/local-date';
 import type { WeekendMode } from '../billing/settings';
+import { getDailyWalkCount } from '../billing/walk-generation';
 
 const MIN_RANGE_LENGTH = 4;
 
 /** Describes the walks that `schedule` generates, such as `Mon–Fri · 6 walks a week`. */
 export function formatSchedule(schedule: Schedule, weekendMode: WeekendMode, t: TFunction): string {
   const weekdays = WEEKDAYS.filter(
-    (weekday) => schedule[weekday] > 0 && (weekendMode === 'include' || !isWeekend(weekday)),
+    (weekday) => getDailyWalkCount(schedule, weekday, weekendMode) > 0,
   );
   if (weekdays.length === 0) return t('dogs.noSchedule');
 

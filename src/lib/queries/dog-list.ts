@@ -9,9 +9,6 @@ export function getDogList({ driver }: QueryContext): Promise<Dog[]> {
 }
 
 /** Returns what deleting a dog would remove: its walk count and its confirmed amount. */
-export function getDogWalkSubtotal(
-  { driver, today }: QueryContext,
-  dogId: string,
-): Promise<Subtotal> {
-  return summarizeDogWalks(driver, dogId, today);
+export function getDogWalkSubtotal({ driver }: QueryContext, dogId: string): Promise<Subtotal> {
+  return summarizeDogWalks(driver, dogId);
 }
