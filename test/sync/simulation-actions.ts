@@ -64,7 +64,7 @@ export const OWNER_COMMANDS: Command<ItemChooser, unknown>[] = [
     }),
   async (context, chooseItem) =>
     setWalkStatus(context, {
-      walkIds: (await listPendingWalks(context.driver, context.today)).map(({ id }) => id),
+      walks: await listPendingWalks(context.driver, context.today),
       fromStatus: 'pending',
       toStatus: chooseItem(['confirmed', 'skipped'] as const),
     }),

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../billing/local-date';
-import { buildWalk, getRate, getWalkId, type Walk, type WalkKey } from '../billing/walk';
+import { buildWalk, getRate, type Walk, type WalkKey } from '../billing/walk';
 import { applyWalkPatch, isWalkChangedBy, type WalkPatch } from '../billing/walk-edit';
-import { listWalkRecordsById, upsertWalks } from '../database/walk-repository';
+import { listWalkRecordsByKey, upsertWalks } from '../database/walk-repository';
 import { CommandError, type CommandContext } from './command';
 import { requireDog } from './require-dog';
 
@@ -27,7 +27,7 @@ async function resolveChange(
   key: WalkKey,
   { type, patch = {} }: WalkChange,
 ): Promise<Walk | null> {
-  const [stored] = await listWalkRecordsById(driver, [getWalkId(key)]);
+  const [stored] = await listWalkRecordsByKey(driver, [key]);
   const isLive = stored?.deletedAt === null;
 
   if (type === 'delete') {

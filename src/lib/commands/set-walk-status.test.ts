@@ -1,6 +1,6 @@
 import { buildNewDog } from '@test/builders';
 import { openTestDatabase, type TestDatabase } from '@test/test-database';
-import type { WalkStatus } from '../billing/walk';
+import type { Walk, WalkStatus } from '../billing/walk';
 import { addDog } from './add-dog';
 import { setWalkStatus } from './set-walk-status';
 
@@ -11,9 +11,9 @@ beforeEach(async () => {
   await testDatabase.runCommand(addDog, buildNewDog());
 });
 
-async function changeStatus(fromStatus: WalkStatus, toStatus: WalkStatus): Promise<string[]> {
-  const walkIds = (await testDatabase.listAllWalks()).map((walk) => walk.id);
-  return testDatabase.runCommand(setWalkStatus, { walkIds, fromStatus, toStatus });
+async function changeStatus(fromStatus: WalkStatus, toStatus: WalkStatus): Promise<Walk[]> {
+  const walks = await testDatabase.listAllWalks();
+  return testDatabase.runCommand(setWalkStatus, { walks, fromStatus, toStatus });
 }
 
 test('confirming sets confirmedAt and updatedAt', async () => {

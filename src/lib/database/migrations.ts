@@ -18,8 +18,10 @@ export const MIGRATIONS: readonly string[] = [
     deleted_at INTEGER
   ) STRICT;
 
+  -- A walk's key is (dog_id, date, slot). Its id is a hash of that key and has no index, because
+  -- each new walk would change another page of it.
   CREATE TABLE walks (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     dog_id TEXT NOT NULL REFERENCES dogs (id),
     date TEXT NOT NULL CHECK (date IS date(date)),
     slot INTEGER NOT NULL CHECK (slot IN (1, 2)),

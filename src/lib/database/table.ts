@@ -1,6 +1,6 @@
 import type { SqlDriver } from './sql-driver';
 
-/** Maps each field of a record to its column. The first column is the primary key. */
+/** Maps each field of a record to its column. An overwrite never changes the first column. */
 export interface Table<Row> {
   name: string;
   columns: Record<keyof Row, string>;
@@ -15,7 +15,7 @@ export function buildSelectList<Row>({ name, columns }: Table<Row>): string {
 
 /**
  * Inserts all `rows` with one statement. `onConflict` decides whether a row with an existing
- * primary key overwrites the stored row or is ignored. Booleans are stored as 0 and 1.
+ * key overwrites the stored row or is ignored. Booleans are stored as 0 and 1.
  */
 export async function insertRows<Row>(
   driver: SqlDriver,

@@ -29,6 +29,15 @@ const WALKS_TABLE: Table<Walk> = {
 // CROSS JOIN keeps `walks` as the outer loop, so SQLite searches it by date and not once per dog.
 const JOIN_DOGS = 'CROSS JOIN dogs ON dogs.id = walks.dog_id';
 
+const WHERE_KEY_IN = `WHERE (dog_id, date, slot) IN (
+  SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)
+)`;
+
+/** Returns the parameter of `WHERE_KEY_IN`. */
+function serializeKeys(keys: WalkKey[]): string {
+  return JSON.stringify(keys.map(({ dogId, date, slot }) => [dogId, date, slot]));
+}
+
 async function selectWalks(
   driver: SqlDriver,
   clauses: string,
@@ -61,11 +70,9 @@ export function listPendingWalks(driver: SqlDriver, today: LocalDate): Promise<W
   );
 }
 
-/** Lists the stored walks among `walkIds`, tombstones included. */
-export function listWalkRecordsById(driver: SqlDriver, walkIds: string[]): Promise<Walk[]> {
-  return selectWalks(driver, 'WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(walkIds),
-  ]);
+/** Lists the stored walks among `keys`, tombstones included. */
+export function listWalkRecordsByKey(driver: SqlDriver, keys: WalkKey[]): Promise<Walk[]> {
+  return selectWalks(driver, WHERE_KEY_IN, [serializeKeys(keys)]);
 }
 
 /** Lists the next `limit` walks after the key of `previous`, tombstones included, in key order. */
@@ -104,10 +111,8 @@ export async function deleteDogWalks(driver: SqlDriver, dogId: string): Promise<
   await driver.runAsync('DELETE FROM walks WHERE dog_id = ?', [dogId]);
 }
 
-export async function deleteWalksById(driver: SqlDriver, walkIds: string[]): Promise<void> {
-  await driver.runAsync('DELETE FROM walks WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(walkIds),
-  ]);
+export async function deleteWalksByKey(driver: SqlDriver, keys: WalkKey[]): Promise<void> {
+  await driver.runAsync(`DELETE FROM walks ${WHERE_KEY_IN}`, [serializeKeys(keys)]);
 }
 
 export async function deleteUneditedWalksAfter(driver: SqlDriver, date: LocalDate): Promise<void> {

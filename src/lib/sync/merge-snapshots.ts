@@ -1,5 +1,5 @@
 import { getLocalDate } from '../billing/local-date';
-import { getWalkId } from '../billing/walk';
+
 import {
   generateInTransaction,
   type CommandEnvironment,
@@ -14,7 +14,7 @@ import {
   readSyncState,
   upsertMergedSnapshots,
 } from '../database/sync-repository';
-import { deleteWalksById, upsertWalks } from '../database/walk-repository';
+import { deleteWalksByKey, upsertWalks } from '../database/walk-repository';
 import type { ChangedSnapshot } from './cloud-store';
 import { keepGeneratedDays } from './keep-generated-days';
 import { isPlanEmpty, planMerge, type MergePlan, type RecordArrival } from './plan-merge';
@@ -33,9 +33,7 @@ async function writePlan(driver: SqlDriver, plan: MergePlan): Promise<void> {
   await upsertDogs(driver, dogs);
   await upsertSettings(driver, settings);
   await insertMissingRewinds(driver, rewinds);
-  for (const page of splitIntoPages(deletedWalks)) {
-    await deleteWalksById(driver, page.map(getWalkId));
-  }
+  for (const page of splitIntoPages(deletedWalks)) await deleteWalksByKey(driver, page);
   for (const page of splitIntoPages(walks)) await upsertWalks(driver, page);
   await incrementRevision(driver);
 }
