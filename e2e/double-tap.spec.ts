@@ -1,13 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 import { expectFigures, getButton, getField, openDogList, pressButtons } from './support/actions';
 
-// Long enough for a tap's write and render.
+const TAP_INTERVAL_MS = 100;
+// Long enough for a write and its render, or for an animation to start.
 const TAP_EFFECT_WAIT_MS = 500;
 
 test.beforeEach(({ page }) => page.clock.install());
 
 /**
- * Taps the same point twice, whatever has moved under it. The page's timers are paused meanwhile,
+ * Taps the same point twice, whatever has moved under it. The page's clock is stepped manually,
  * so the taps are a double tap however slow the machine is.
  */
 async function doubleTapButton(page: Page, name: string | RegExp): Promise<void> {
@@ -16,6 +17,8 @@ async function doubleTapButton(page: Page, name: string | RegExp): Promise<void>
   for (let tapCount = 0; tapCount < 2; tapCount += 1) {
     await page.mouse.down();
     await page.mouse.up();
+    await page.waitForTimeout(TAP_EFFECT_WAIT_MS);
+    await page.clock.runFor(TAP_INTERVAL_MS);
     await page.waitForTimeout(TAP_EFFECT_WAIT_MS);
   }
   await page.clock.resume();
@@ -40,7 +43,7 @@ test('a double tap on Undo does not reach the row under the toast', async ({ pag
 
 test('a double tap on "Confirm all" does not answer its dialog', async ({ page }) => {
   // At this size, a button of the dialog appears under the row that opens it.
-  await page.setViewportSize({ width: 375, height: 667 });
+  await page.setViewportSize({ width: 320, height: 610 });
   await page.goto('/?scenario=demo');
 
   await doubleTapButton(page, /^Confirm all 5/);
