@@ -9,19 +9,19 @@ interface AmountTextProps extends ComponentProps<typeof AppText> {
   amount: Amount;
 }
 
-const MAX_TITLE_LENGTH = 13;
-
-/** Past `maxLength` characters, a variant no longer fits on the narrowest phone. */
-const LENGTH_LIMITS: Partial<Record<TextVariant, { maxLength: number; fallback: TextVariant }>> = {
-  amount: { maxLength: 10, fallback: 'title' },
-  title: { maxLength: MAX_TITLE_LENGTH, fallback: 'heading' },
-  heading: { maxLength: 10, fallback: 'secondary' },
-};
+/** Text longer than `maxLength` uses `fallback` to fit the narrowest phone. The first match applies. */
+const LENGTH_LIMITS: { variant: TextVariant; maxLength: number; fallback: TextVariant }[] = [
+  { variant: 'amount', maxLength: 13, fallback: 'heading' },
+  { variant: 'amount', maxLength: 10, fallback: 'title' },
+  { variant: 'title', maxLength: 13, fallback: 'heading' },
+  { variant: 'heading', maxLength: 10, fallback: 'secondary' },
+];
 
 function getFittingVariant(variant: TextVariant, length: number): TextVariant {
-  if (variant === 'amount' && length > MAX_TITLE_LENGTH) return 'heading';
-  const limit = LENGTH_LIMITS[variant];
-  return limit && length > limit.maxLength ? limit.fallback : variant;
+  const limit = LENGTH_LIMITS.find(
+    (entry) => entry.variant === variant && length > entry.maxLength,
+  );
+  return limit?.fallback ?? variant;
 }
 
 /** An amount in the owner's currency. A long one drops to a smaller size and is never cut off. */

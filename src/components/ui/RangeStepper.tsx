@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useChangeAnnouncement } from '@/hooks/use-announcement';
 import { SPACING } from '@/theme/tokens';
-import { AppText } from './AppText';
+import { CenteredTitle } from './CenteredTitle';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -26,21 +25,8 @@ export function RangeStepper({
   return (
     <Row gap={SPACING.xs}>
       <IconButton icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
-      <View style={styles.text}>
-        <AppText role="heading" weight="semibold" align="center">
-          {title}
-        </AppText>
-        {detail && (
-          <AppText variant="caption" color="secondaryText" align="center">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <CenteredTitle title={title} detail={detail} />
       <IconButton icon="chevron-forward" label={nextLabel} onPress={() => onStep(1)} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

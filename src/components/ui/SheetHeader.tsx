@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palette-context';
 import { COMPACT_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
-import { AppText, FontScaleLimitContext } from './AppText';
+import { FontScaleLimitContext } from './AppText';
+import { CenteredTitle } from './CenteredTitle';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -25,16 +26,7 @@ export function SheetHeader({ title, subtitle, action, onClose }: SheetHeaderPro
           <View style={styles.side}>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <View style={styles.text}>
-            <AppText role="heading" weight="semibold" align="center">
-              {title}
-            </AppText>
-            {subtitle && (
-              <AppText variant="caption" color="secondaryText" align="center">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
+          <CenteredTitle title={title} detail={subtitle} />
           <View style={[styles.side, styles.trailingSide]}>{action}</View>
         </Row>
       </FontScaleLimitContext>
@@ -54,5 +46,4 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: 68 },
   trailingSide: { alignItems: 'flex-end' },
-  text: { flex: 1 },
 });
